@@ -1,11 +1,14 @@
+const path = require('node:path');
+
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const EXCLUDED_DIRECTORIES = ['.data', 'dev', 'e2e', 'screenshots', 'server'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(directoryName) {
+  const directory = path.join(__dirname, directoryName, path.sep);
+  return new RegExp(`^${directory.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: EXCLUDED_DIRECTORIES.map(createDirectoryPattern) },
+});

@@ -1,0 +1,26 @@
+import type { TextStyle } from 'react-native';
+
+export const MAX_FONT_SCALE = 2;
+
+function createTextStyle(
+  fontSize: number,
+  lineHeight: number,
+  fontWeight: '500' | '700' | '800',
+): TextStyle {
+  return { fontFamily: 'Figtree', fontSize, lineHeight, fontWeight };
+}
+
+export const TYPOGRAPHY = {
+  display: createTextStyle(30, 38, '800'),
+  title: createTextStyle(26, 34, '800'),
+  heading: createTextStyle(18, 24, '700'),
+  button: createTextStyle(17, 22, '700'),
+  body: createTextStyle(16, 23, '500'),
+  bodyStrong: createTextStyle(16, 22, '700'),
+  secondary: createTextStyle(14, 20, '500'),
+  secondaryStrong: createTextStyle(14, 20, '700'),
+  caption: createTextStyle(12, 17, '500'),
+  captionStrong: createTextStyle(12, 17, '700'),
+};
+
+export type TextVariant = keyof typeof TYPOGRAPHY;
