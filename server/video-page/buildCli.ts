@@ -1,0 +1,3 @@
+import { buildVideoPage } from './build.js';
+
+await buildVideoPage();

@@ -1,0 +1,1 @@
+export type * from '../../src/features/videoSessions/signalingProtocol.js';
