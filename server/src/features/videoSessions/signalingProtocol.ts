@@ -64,6 +64,7 @@ export type Signal =
 
 /** The message of the `connect_error` with which a handshake is refused. */
 export type VideoAccessError = 'unauthorized' | 'call_ended';
+export type EndReason = VideoAccessError | 'replaced';
 
 export type Acknowledgement = 'accepted' | 'invalid' | 'rate_limited';
 export type Acknowledge = (acknowledgement: Acknowledgement) => void;
@@ -82,13 +83,13 @@ export interface JoinResult {
 }
 
 export interface VideoServerEvents {
-  joined(result: JoinResult): void;
-  signal(signal: Signal): void;
+  joined: (result: JoinResult) => void;
+  signal: (signal: Signal) => void;
   /** Sent just before the server disconnects the socket. */
-  ended(reason: VideoAccessError | 'replaced'): void;
+  ended: (reason: EndReason) => void;
 }
 
 export interface VideoClientEvents {
-  signal(signal: Signal, acknowledge: Acknowledge): void;
-  peer_connected(acknowledge: Acknowledge): void;
+  signal: (signal: Signal, acknowledge: Acknowledge) => void;
+  peer_connected: (acknowledge: Acknowledge) => void;
 }
