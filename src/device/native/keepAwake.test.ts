@@ -1,0 +1,24 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import { keepAwake } from './keepAwake';
+
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+it('disables the screen timeout', () => {
+  keepAwake.setKeepAwake(true);
+
+  expect(activateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+it('restores the screen timeout', () => {
+  keepAwake.setKeepAwake(false);
+
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
