@@ -1,0 +1,12 @@
+#!/bin/sh
+# Xcode build phase. Fails a Release build whose API_URL is not an HTTPS URL.
+set -eu
+
+[ "$CONFIGURATION" = Release ] || exit 0
+
+api_url=$(sed -En 's/^(export +)?API_URL *= *//p' "$SRCROOT/../.env.production" | tail -n 1 | tr -d "\"'\r")
+
+if ! printf '%s\n' "$api_url" | grep -Eq '^https://[^[:space:]/][^[:space:]]*$'; then
+  echo "error: Invalid API_URL=\"$api_url\": set an https:// URL in .env.production" >&2
+  exit 1
+fi
