@@ -8,6 +8,7 @@ export interface DeviceAdapters {
   config: AppConfig;
   CameraView: ComponentType<CameraViewProps>;
   WebView: ComponentType<WebViewProps>;
+  appearance: AppearanceAdapter;
   dateTimePicker: DateTimePickerAdapter;
   gallery: GalleryAdapter;
   haptics: HapticsAdapter;
@@ -64,6 +65,11 @@ export interface WebViewProps {
   onMessage: (message: string) => void;
   /** Called on a load error, an HTTP error or the termination of the renderer process. */
   onError: () => void;
+}
+
+export interface AppearanceAdapter {
+  /** Applies the app's appearance setting to system dialogs, the keyboard and the navigation bar. */
+  setColorScheme(preference: 'light' | 'dark' | 'system'): void;
 }
 
 export interface DateTimePickerOptions {
