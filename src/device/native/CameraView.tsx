@@ -92,6 +92,8 @@ export function CameraView({
       isActive={isActive}
       // The accelerometer reports no orientation while the phone is held flat above the detector.
       orientationSource="interface"
+      // Android's default SurfaceView ignores the opacity and transforms of screen transitions.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       onStarted={handleStarted}
       onStopped={() => setIsRunning(false)}
