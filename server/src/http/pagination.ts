@@ -16,14 +16,17 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-/** The bounds of a newest-first page: `instant >= start AND (instant, id) < (end, endId)`. */
-export type PageBounds = {
+/** Selects `instant >= start AND (instant, id) < (end, endId)`. */
+export interface RangeBounds {
   start: string;
   end: string;
   endId: string;
+}
+
+export interface PageBounds extends RangeBounds {
   /** One more than the page size, to detect a next page. */
   rowLimit: number;
-};
+}
 
 const cursorSchema = z
   .string()
@@ -35,7 +38,7 @@ const cursorSchema = z
     id,
   }));
 
-export const pageQuerySchema = z
+export const dateRangeSchema = z
   .object({
     from: dateSchema
       .optional()
@@ -43,21 +46,25 @@ export const pageQuerySchema = z
     to: dateSchema
       .optional()
       .describe("Inclusive, in the company's time zone."),
-    cursor: cursorSchema
-      .optional()
-      .describe('The nextCursor of the previous page.'),
-    limit: z.coerce
-      .number()
-      .int()
-      .min(1)
-      .max(SERVER_LIMITS.maxPageSize)
-      .default(SERVER_LIMITS.defaultPageSize),
   })
   .refine(({ from, to }) => !from || !to || from <= to, {
     ...withMessage('dateRangeReversed'),
     path: ['to'],
   });
 
+export const pageQuerySchema = dateRangeSchema.safeExtend({
+  cursor: cursorSchema
+    .optional()
+    .describe('The nextCursor of the previous page.'),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(SERVER_LIMITS.maxPageSize)
+    .default(SERVER_LIMITS.defaultPageSize),
+});
+
+export type DateRange = z.output<typeof dateRangeSchema>;
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
 export function createPageSchema<Item>(
@@ -69,24 +76,31 @@ export function createPageSchema<Item>(
   });
 }
 
+export function getRangeBounds(
+  { from, to }: DateRange,
+  timeZone: string,
+): RangeBounds {
+  return {
+    start: from ? getStartOfDay(from, timeZone).toISOString() : '-infinity',
+    end: to ? getStartOfNextDay(to, timeZone).toISOString() : 'infinity',
+    endId: MIN_UUID,
+  };
+}
+
 /** Merges `to` and `cursor` into one upper bound, so that every page is one index range scan. */
 export function getPageBounds(
   { from, to, cursor, limit }: PageQuery,
   timeZone: string,
 ): PageBounds {
-  const rangeEnd = to
-    ? { instant: getStartOfNextDay(to, timeZone), id: MIN_UUID }
-    : undefined;
-  const end =
-    cursor && (!rangeEnd || cursor.instant < rangeEnd.instant)
-      ? cursor
-      : rangeEnd;
-  return {
-    start: from ? getStartOfDay(from, timeZone).toISOString() : '-infinity',
-    end: end?.instant.toISOString() ?? 'infinity',
-    endId: end?.id ?? MIN_UUID,
+  const bounds = {
+    ...getRangeBounds({ from, to }, timeZone),
     rowLimit: limit + 1,
   };
+  const isCursorInRange =
+    cursor && (!to || cursor.instant < new Date(bounds.end));
+  return isCursorInRange
+    ? { ...bounds, end: cursor.instant.toISOString(), endId: cursor.id }
+    : bounds;
 }
 
 export function createPage<Item extends { id: string }>(

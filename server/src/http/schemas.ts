@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits.js';
+import { LIMITS, SERVER_LIMITS } from '../limits.js';
 import { withMessage } from './fieldMessages.js';
 
 /** Excludes years that PostgreSQL rejects or that JavaScript reads as two-digit years. */
@@ -74,6 +74,11 @@ export const waypointsSchema = z
   .max(LIMITS.waypointMaxCount);
 
 export const reasonSchema = createRequiredTextSchema(LIMITS.reasonMaxLength);
+
+/** An officer's optional text. Blank text is null. */
+export const commentSchema = createTextSchema(SERVER_LIMITS.commentMaxLength)
+  .nullish()
+  .transform(text => (text?.trim() ? text : null));
 
 function hasAtMostDecimals(value: number, decimalCount: number): boolean {
   return Number(value.toFixed(decimalCount)) === value;
