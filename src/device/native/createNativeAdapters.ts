@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../DeviceAdapters';
+import { appearance } from './appearance';
 import { CameraView } from './CameraView';
 import { readAppConfig } from './config';
 import { createDateTimePicker } from './dateTimePicker';
@@ -19,6 +20,7 @@ export function createNativeAdapters(appVersion: string): DeviceAdapters {
     config: readAppConfig(appVersion),
     CameraView,
     WebView,
+    appearance,
     dateTimePicker: createDateTimePicker(),
     gallery,
     haptics,

@@ -4,14 +4,12 @@ import { localization } from './localization';
 jest.mock('react-native-localize', () => ({ getLocales: jest.fn() }));
 
 function mockLocales(languageTags) {
-  jest
-    .mocked(getLocales)
-    .mockReturnValue(
-      languageTags.map(languageTag => ({
-        languageTag,
-        languageCode: languageTag.split('-')[0],
-      })),
-    );
+  jest.mocked(getLocales).mockReturnValue(
+    languageTags.map(languageTag => ({
+      languageTag,
+      languageCode: languageTag.split('-')[0],
+    })),
+  );
 }
 
 it('returns language codes without regions, in order of preference', () => {
