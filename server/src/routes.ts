@@ -1,6 +1,7 @@
 import { authRoutes } from './features/auth/authRoutes.js';
 import { driverRequestRoutes } from './features/driverRequests/driverRequestRoutes.js';
 import { driverRoutes } from './features/drivers/driverRoutes.js';
+import { exportRoutes } from './features/exports/exportRoutes.js';
 import { healthRoutes } from './features/health/healthRoutes.js';
 import { mediaRoutes } from './features/media/mediaRoutes.js';
 import { officerRollCallRoutes } from './features/rollCalls/officerRollCallRoutes.js';
@@ -19,5 +20,6 @@ export const routes: Route[] = [
   ...vehicleRoutes,
   ...authRoutes,
   ...officerRollCallRoutes,
+  ...exportRoutes,
   ...healthRoutes,
 ];

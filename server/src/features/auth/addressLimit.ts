@@ -31,7 +31,10 @@ export async function limitFailuresByAddress<Result>(
   };
   await assertBelowRateLimit(database, limit, clock.now());
   try {
-    return await runAttempt();
+    const result = await runAttempt();
+    // Concurrent guesses all pass the first check, so a success is checked against their failures.
+    await assertBelowRateLimit(database, limit, clock.now());
+    return result;
   } catch (error) {
     if (error instanceof AppError && COUNTED_FAILURES.includes(error.code)) {
       await consumeRateLimit(database, limit, clock.now());

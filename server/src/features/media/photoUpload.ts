@@ -83,12 +83,10 @@ async function reservePhotoKey(
       `companyId=${company.id} has allowGalleryPhoto=false`,
     );
   }
-  await database
-    .insert(orphanedPhotos)
-    .values({
-      photoKey: photo.photoKey,
-      deletableAt: addMinutes(now, UNATTACHED_PHOTO_LIFETIME_MINUTES),
-    });
+  await database.insert(orphanedPhotos).values({
+    photoKey: photo.photoKey,
+    deletableAt: addMinutes(now, UNATTACHED_PHOTO_LIFETIME_MINUTES),
+  });
   return null;
 }
 

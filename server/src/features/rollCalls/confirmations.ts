@@ -21,14 +21,12 @@ export async function confirmRollCall(
   }
 
   const { database, now } = transaction;
-  await database
-    .insert(rollCallConfirmations)
-    .values({
-      rollCallId: rollCall.id,
-      officerId: manager.accountId,
-      officerName: manager.displayName,
-      confirmedAt: now,
-    });
+  await database.insert(rollCallConfirmations).values({
+    rollCallId: rollCall.id,
+    officerId: manager.accountId,
+    officerName: manager.displayName,
+    confirmedAt: now,
+  });
   await updateRollCall(transaction, rollCall, {
     managerConfirmedAt: now,
     managerConfirmedBy: manager.displayName,
