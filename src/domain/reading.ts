@@ -5,6 +5,8 @@ import { normalizeNumberText } from './text';
 export type ReadingError =
   'readingRequired' | 'readingUnit' | 'readingRange' | 'readingPrecision';
 
+export const READING_UNIT = 'mg/L';
+
 const UNIT_SUFFIX_PATTERN = /\s*mg(\/l)?$/i;
 const OTHER_UNIT_PATTERN = /%|‰|bac|g\//i;
 
@@ -29,8 +31,8 @@ export function parseReading(text: string): ParseResult<number, ReadingError> {
   return { value };
 }
 
-export function formatReading(readingMgL: number): string {
-  return readingMgL.toFixed(2);
+export function formatReading(readingMgL: number | null): string {
+  return readingMgL?.toFixed(2) ?? '–.––';
 }
 
 export function isPositiveReading(readingMgL?: number | null): boolean {

@@ -52,6 +52,7 @@ export type Tone = 'accent' | 'success' | 'warning' | 'danger' | 'neutral';
 export const FIXED_COLORS = {
   white: '#FFFFFF',
   black: '#000000',
+  brand: '#2563EB',
   destructive: '#C81E1E',
   banner: '#334155',
   backdrop: 'rgba(2, 6, 23, 0.6)',

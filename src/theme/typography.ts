@@ -7,12 +7,13 @@ function createTextStyle(
   lineHeight: number,
   fontWeight: '500' | '700' | '800',
 ): TextStyle {
-  return { fontFamily: 'Figtree', fontSize, lineHeight, fontWeight };
+  return { fontSize, lineHeight, fontWeight };
 }
 
 export const TYPOGRAPHY = {
   display: createTextStyle(30, 38, '800'),
   title: createTextStyle(26, 34, '800'),
+  subtitle: createTextStyle(22, 29, '800'),
   heading: createTextStyle(18, 24, '700'),
   button: createTextStyle(17, 22, '700'),
   body: createTextStyle(16, 23, '500'),

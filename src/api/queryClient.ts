@@ -1,0 +1,28 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { MINUTE_MS, SECOND_MS } from '../domain/time';
+import { isTransientError } from './errors';
+
+const MAX_RETRY_COUNT = 2;
+
+/** Options for a query that is kept out of storage. */
+export const MEMORY_ONLY = {
+  meta: { isMemoryOnly: true },
+  gcTime: 5 * MINUTE_MS,
+};
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: 10 * SECOND_MS,
+        // The cache is the data source while offline, however old it is.
+        gcTime: Infinity,
+        retry: (failureCount, error) =>
+          isTransientError(error) && failureCount < MAX_RETRY_COUNT,
+      },
+      // In the default mode, an offline mutation pauses and later runs without the driver's action.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

@@ -1,0 +1,104 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { IconTile, type TonedIcon } from './IconTile';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+export interface Confirmation extends TonedIcon {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+}
+
+interface PendingConfirmation extends Confirmation {
+  resolveAnswer: (isConfirmed: boolean) => void;
+}
+
+type ShowConfirmation = (confirmation: PendingConfirmation | null) => void;
+
+const ConfirmContext = createContext<ShowConfirmation>(() => {});
+
+/** Returns a function that asks in a sheet. Unmounting the caller closes the sheet and answers false. */
+export function useConfirmation(): (
+  confirmation: Confirmation,
+) => Promise<boolean> {
+  const showConfirmation = useContext(ConfirmContext);
+  const resolveAnswerRef = useRef<PendingConfirmation['resolveAnswer']>(null);
+
+  useEffect(() => () => resolveAnswerRef.current?.(false), []);
+
+  return confirmation =>
+    new Promise(resolve => {
+      function resolveAnswer(isConfirmed: boolean): void {
+        resolveAnswerRef.current = null;
+        showConfirmation(null);
+        resolve(isConfirmed);
+      }
+      resolveAnswerRef.current = resolveAnswer;
+      showConfirmation({ ...confirmation, resolveAnswer });
+    });
+}
+
+interface Props {
+  children: ReactNode;
+}
+
+export function ConfirmProvider({ children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  // The last confirmation stays rendered during the closing animation.
+  const [confirmation, setConfirmation] = useState<PendingConfirmation>();
+
+  const showConfirmation = useCallback<ShowConfirmation>(nextConfirmation => {
+    setIsOpen(nextConfirmation !== null);
+    if (nextConfirmation) setConfirmation(nextConfirmation);
+  }, []);
+
+  return (
+    <ConfirmContext value={showConfirmation}>
+      {children}
+      {confirmation && (
+        <Sheet
+          key={confirmation.title}
+          isOpen={isOpen}
+          onClose={() => confirmation.resolveAnswer(false)}
+          title={confirmation.title}
+          illustration={
+            <IconTile
+              icon={confirmation.icon}
+              tone={confirmation.tone}
+              size={64}
+              isRound
+            />
+          }
+        >
+          <Text color="textSecondary" align="center">
+            {confirmation.message}
+          </Text>
+          <Button
+            label={confirmation.confirmLabel}
+            variant={confirmation.tone === 'danger' ? 'destructive' : 'primary'}
+            onPress={() => confirmation.resolveAnswer(true)}
+          />
+          <Button
+            label={confirmation.cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={() => confirmation.resolveAnswer(false)}
+          />
+        </Sheet>
+      )}
+    </ConfirmContext>
+  );
+}

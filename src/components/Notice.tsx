@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { RADII, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeContext';
+import { Icon } from './Icon';
+import type { TonedIcon } from './IconTile';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+interface Props extends TonedIcon {
+  message: string;
+  title?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({
+  message,
+  title,
+  icon,
+  tone,
+  action,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : null);
+
+  return (
+    <View
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }]}
+    >
+      <Icon name={icon} size={20} color={tone} />
+      <View style={[styles.body, action && styles.bodyWithAction]}>
+        {title !== undefined && (
+          <Text variant="captionStrong" color={tone}>
+            {title}
+          </Text>
+        )}
+        <Text variant={title ? 'bodyStrong' : 'secondary'} color={tone}>
+          {message}
+        </Text>
+        {action && <TextButton {...action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.input,
+  },
+  body: { flex: 1, alignItems: 'flex-start' },
+  bodyWithAction: { marginBottom: -SPACING.md },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FIXED_COLORS } from '../theme/colors';
+import { Text } from './Text';
+
+interface Props {
+  plateNumber: string;
+}
+
+/** Drawn as a Japanese private-use plate: green characters on white. */
+export function PlateNumber({ plateNumber }: Props): ReactElement {
+  return (
+    <View style={styles.plate}>
+      <View style={styles.border}>
+        <Text variant="secondaryStrong" style={styles.text}>
+          {plateNumber}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: {
+    flexShrink: 1,
+    padding: 1.5,
+    borderRadius: 8,
+    backgroundColor: FIXED_COLORS.white,
+  },
+  border: {
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    borderWidth: 1,
+    borderRadius: 6.5,
+    borderColor: FIXED_COLORS.plateNumber,
+  },
+  text: { color: FIXED_COLORS.plateNumber },
+});

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDevice } from '../device/DeviceContext';
+import { RADII, SIZES, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeContext';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface Props<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
+  const { colors } = useTheme();
+  const { haptics } = useDevice();
+
+  function handleSelect(option: Option<Value>): void {
+    haptics.playEffect('selection');
+    onChange(option.value);
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            accessibilityHint={label}
+            onPress={() => handleSelect(option)}
+            style={styles.target}
+          >
+            <View
+              style={[
+                styles.segment,
+                isSelected && { backgroundColor: colors.primary },
+              ]}
+            >
+              <Text
+                variant="secondaryStrong"
+                color={isSelected ? 'onPrimary' : 'textSecondary'}
+                align="center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const SEGMENT_INSET = 3;
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.input },
+  target: { flexGrow: 1, minWidth: 62, padding: SEGMENT_INSET },
+  segment: {
+    minHeight: SIZES.touchTarget - 2 * SEGMENT_INSET,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm - 1,
+    borderRadius: RADII.input - SEGMENT_INSET,
+  },
+});

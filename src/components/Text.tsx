@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { useFontFamily } from '../theme/fontFamily';
+import { useTheme } from '../theme/ThemeContext';
+import {
+  MAX_FONT_SCALE,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '../theme/typography';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  /** Gives all digits the same width, so a changing number does not shift. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const fontFamily = useFontFamily();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles.text,
+        TYPOGRAPHY[variant],
+        { fontFamily, color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,146 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { useFontFamily } from '../theme/fontFamily';
+import { RADII, SIZES, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeContext';
+import {
+  MAX_FONT_SCALE,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '../theme/typography';
+import { FieldError } from './FieldError';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { useScrollContent } from './ScrollContent';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'onBlur' | 'onFocus'
+> {
+  label: string;
+  ref?: Ref<TextInput>;
+  isLabelHidden?: boolean;
+  icon?: IconName;
+  unit?: string;
+  textVariant?: TextVariant;
+  error?: string;
+  /** Shows a valid value in the danger color. */
+  isAlarming?: boolean;
+  /** A sheet moves above the keyboard only for its own input component. */
+  isInSheet?: boolean;
+  onBlur?: () => void;
+  /** Shown below the input, and kept above the keyboard with it. */
+  children?: ReactNode;
+}
+
+export function TextField({
+  label,
+  ref,
+  isLabelHidden = false,
+  icon,
+  unit,
+  textVariant = 'body',
+  error,
+  isAlarming = false,
+  isInSheet = false,
+  onBlur,
+  children,
+  style,
+  ...otherProps
+}: TextFieldProps): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  const fontFamily = useFontFamily();
+  const { setFocusedView } = useScrollContent();
+  const fieldRef = useRef<View>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  const isDanger = error !== undefined || isAlarming;
+  const focusColor = isFocused ? colors.accent : colors.inputBorder;
+  const borderColor = isDanger ? colors.danger : focusColor;
+  // The variant's lineHeight is omitted, because it misaligns single-line input on iOS.
+  const { fontSize, fontWeight } = TYPOGRAPHY[textVariant];
+  const color = isAlarming ? colors.danger : colors.text;
+
+  const inputProps: TextInputProps = {
+    'aria-label': label,
+    keyboardAppearance: colorScheme,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    placeholderTextColor: colors.textSecondary,
+    style: [styles.input, { fontFamily, fontSize, fontWeight, color }, style],
+    onFocus: () => {
+      setIsFocused(true);
+      setFocusedView(fieldRef.current);
+    },
+    onBlur: () => {
+      setIsFocused(false);
+      setFocusedView(null);
+      onBlur?.();
+    },
+    ...otherProps,
+  };
+
+  return (
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="secondaryStrong">
+          {label}
+        </Text>
+      )}
+      <Row
+        style={[
+          styles.box,
+          { borderColor, backgroundColor: colors.surface },
+          (isFocused || isDanger) && {
+            boxShadow: `inset 0 0 0 1px ${borderColor}`,
+          },
+        ]}
+      >
+        {icon && <Icon name={icon} color="textSecondary" />}
+        {isInSheet ? (
+          <BottomSheetTextInput {...inputProps} />
+        ) : (
+          <TextInput ref={ref} {...inputProps} />
+        )}
+        {unit !== undefined && (
+          <Text
+            variant="secondaryStrong"
+            color="textSecondary"
+            style={styles.unit}
+          >
+            {unit}
+          </Text>
+        )}
+      </Row>
+      <FieldError message={error} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs + 2 },
+  box: {
+    paddingHorizontal: SPACING.md + 2,
+    borderWidth: 1,
+    borderRadius: RADII.input,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.input - 2,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.xs,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  unit: { flexShrink: 0 },
+});

@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+
+import { hasErrorStatus } from '../api/errors';
+import { invalidateRollCallEffects, useRollCallQuery } from '../api/rollCalls';
+import { useCurrentTripQuery } from '../api/trips';
+import { isRollCallActive } from '../domain/rollCalls';
+import { showCall } from '../navigation/rollCallNavigation';
+import { useServices } from '../services/ServicesContext';
+import { callStarted, resultDismissed } from '../store/callSlice';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+
+/** Shows the sent roll call after Send, after a restart, and each time its status changes. */
+export function useCallTracking(): void {
+  const dispatch = useAppDispatch();
+  const { rollCallSender, queryClient } = useServices();
+  const currentTripQuery = useCurrentTripQuery();
+  const rollCallId = useAppSelector(state => state.call.rollCallId);
+  const { data: rollCall, error } = useRollCallQuery(rollCallId);
+
+  const activeRollCallId = currentTripQuery.data?.activeRollCallId;
+  const status = rollCall?.status;
+  const hasEnded = rollCall !== undefined && !isRollCallActive(rollCall);
+  const isMissing = hasErrorStatus(error, 404);
+
+  // The roll call may have been sent from another phone.
+  useEffect(() => {
+    if (activeRollCallId) dispatch(callStarted(activeRollCallId));
+  }, [dispatch, activeRollCallId]);
+
+  // Each response shows that the server can now be asked about an unconfirmed Send.
+  useEffect(() => {
+    void rollCallSender.recoverSentDraft();
+  }, [rollCallSender, currentTripQuery.dataUpdatedAt]);
+
+  useEffect(() => {
+    if (rollCallId && status) showCall(rollCallId);
+  }, [rollCallId, status]);
+
+  useEffect(() => {
+    if (hasEnded) invalidateRollCallEffects(queryClient);
+  }, [queryClient, hasEnded]);
+
+  useEffect(() => {
+    if (rollCallId && isMissing) dispatch(resultDismissed(rollCallId));
+  }, [dispatch, rollCallId, isMissing]);
+}

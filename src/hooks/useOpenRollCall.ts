@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+
+import { useConfirmation } from '../components/ConfirmProvider';
+import { type Draft, getResumeStep } from '../domain/draft';
+import { findDueDriverRequest } from '../domain/driverRequests';
+import { type Duty, getResumableDraft } from '../domain/duty';
+import type { RollCallKind } from '../domain/models';
+import { prefillForm } from '../domain/prefill';
+import { showCall, showDraftStep } from '../navigation/rollCallNavigation';
+import { driverRequestOpened } from '../store/callSlice';
+import { draftCreated, draftResumed } from '../store/draftSlice';
+import { useAppStore } from '../store/hooks';
+
+export function useDiscardConfirmation(): (draft: Draft) => Promise<boolean> {
+  const { t } = useTranslation();
+  const askConfirmation = useConfirmation();
+  return draft =>
+    askConfirmation({
+      icon: 'trash-can-outline',
+      tone: 'danger',
+      title: t('draft.discardTitle'),
+      message: t('draft.discardMessage', {
+        rollCall: t(`rollCall.title.${draft.kind}`),
+      }),
+      confirmLabel: t('common.discard'),
+    });
+}
+
+/** Returns a function that resumes the call in progress or the draft of `kind`, or starts a new draft. */
+export function useOpenRollCall(): (
+  kind: RollCallKind,
+  duty: Duty,
+) => Promise<void> {
+  const store = useAppStore();
+  const confirmDiscard = useDiscardConfirmation();
+
+  return async (kind, renderedDuty) => {
+    const { call, draft: storedDraft } = store.getState();
+    if (call.rollCallId) return showCall(call.rollCallId);
+
+    const duty = { ...renderedDuty, nowMs: Date.now() };
+    const draft = getResumableDraft(storedDraft, duty);
+    const requestId =
+      findDueDriverRequest(duty.driverRequests, kind, duty.nowMs)?.id ?? null;
+    if (requestId) store.dispatch(driverRequestOpened(requestId));
+
+    if (draft?.kind === kind) {
+      store.dispatch(draftResumed({ requestId }));
+      return showDraftStep(getResumeStep(draft, duty));
+    }
+    if (draft && !(await confirmDiscard(draft))) return;
+
+    const tripId = duty.onDutyTrip?.id ?? null;
+    store.dispatch(
+      draftCreated({
+        id: generateUuid(),
+        kind,
+        tripId,
+        requestId,
+        form: prefillForm(kind, duty),
+      }),
+    );
+    showDraftStep('details');
+  };
+}

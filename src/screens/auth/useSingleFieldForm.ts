@@ -1,0 +1,63 @@
+import { useController, useForm } from 'react-hook-form';
+
+import { ApiError, isTransientError } from '../../api/errors';
+import type { TextFieldProps } from '../../components/TextField';
+import { useAction } from '../../hooks/useAction';
+
+interface Options {
+  initialText: string;
+  /** Returns true, or the message to show. */
+  validateText: (text: string) => true | string;
+  onSubmit: (text: string) => Promise<void>;
+}
+
+interface SingleFieldForm {
+  fieldProps: Partial<TextFieldProps>;
+  submitForm: () => void;
+  isSubmitting: boolean;
+}
+
+/** Returns the server's reason for refusing the driver's input, or rethrows any other error. */
+export function getRefusalMessage(error: unknown): string {
+  if (
+    !(error instanceof ApiError) ||
+    isTransientError(error) ||
+    !error.localizedMessage
+  )
+    throw error;
+  return Object.values(error.fieldErrors)[0] ?? error.localizedMessage;
+}
+
+/** A form of one text field, which also shows the server's refusal as its error. */
+export function useSingleFieldForm({
+  initialText,
+  validateText,
+  onSubmit,
+}: Options): SingleFieldForm {
+  const form = useForm({ defaultValues: { text: initialText } });
+  const { field, fieldState, formState } = useController({
+    control: form.control,
+    name: 'text',
+    rules: { validate: validateText },
+  });
+
+  async function submitText({ text }: { text: string }): Promise<void> {
+    try {
+      await onSubmit(text);
+    } catch (error) {
+      form.setError('text', { message: getRefusalMessage(error) });
+    }
+  }
+
+  const [submitForm, isSubmitting] = useAction(() =>
+    form.handleSubmit(submitText)(),
+  );
+
+  const fieldProps = {
+    defaultValue: formState.defaultValues?.text,
+    error: fieldState.error?.message,
+    onChangeText: field.onChange,
+    onSubmitEditing: submitForm,
+  };
+  return { fieldProps, submitForm, isSubmitting };
+}

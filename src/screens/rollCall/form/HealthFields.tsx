@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { FieldError } from '../../../components/FieldError';
+import { ListCard } from '../../../components/ListCard';
+import { Row } from '../../../components/Row';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Text } from '../../../components/Text';
+import { HEALTH_QUESTIONS, type HealthQuestion } from '../../../domain/health';
+import { SPACING } from '../../../theme/metrics';
+import { useFormField } from './useFormField';
+
+const MIN_QUESTION_WIDTH = 110;
+
+function HealthField({ question }: { question: HealthQuestion }): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { value, error, onChange } = useFormField(question);
+  const label = t(`health.question.${question}`);
+  const options = [
+    { value: true, label: t('common.yes') },
+    { value: false, label: t('common.no') },
+  ];
+
+  return (
+    <>
+      <Row isWrapping style={styles.row}>
+        <Text
+          variant="bodyStrong"
+          style={[
+            styles.question,
+            { flexBasis: MIN_QUESTION_WIDTH * fontScale },
+          ]}
+        >
+          {label}
+        </Text>
+        <SegmentedControl
+          label={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+        />
+      </Row>
+      <FieldError message={error} />
+    </>
+  );
+}
+
+export function HealthFields(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('health.title')} />
+      <ListCard>
+        {HEALTH_QUESTIONS.map(question => (
+          <HealthField key={question} question={question} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { rowGap: SPACING.xs, paddingVertical: SPACING.xs + 2 },
+  question: { flexGrow: 1 },
+});
