@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.dirname(import.meta.dirname);
+export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview');
+export const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.data');

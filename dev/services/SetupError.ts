@@ -1,0 +1,2 @@
+/** An unmet prerequisite. Its message is one line that says what to do. */
+export class SetupError extends Error {}
