@@ -1,8 +1,14 @@
 import type { z } from 'zod';
 import { formatSchemaIssue } from '../valueSchemas.js';
 import { RosterError } from './rosterError.js';
-import { parseRows, type Row } from './rosterFile.js';
-import { findTable, type HeaderPatterns, type Table } from './rosterTable.js';
+import { parseRows } from './rosterFile.js';
+import {
+  findOverflowIndex,
+  findTable,
+  getColumnValues,
+  type HeaderPatterns,
+  type Table,
+} from './rosterTable.js';
 
 const QUOTED_VALUE_MAX_LENGTH = 60;
 
@@ -53,7 +59,7 @@ function parseEntries(
     { entry: RosterEntry; lineNumber: number }
   >();
   for (const row of dataRows) {
-    const { lineNumber, cells } = row;
+    const { lineNumber } = row;
     const values = getColumnValues(table, row);
     const addProblem = (columnName: string, message: string): void => {
       const quotedValue = JSON.stringify(
@@ -64,9 +70,10 @@ function parseEntries(
       );
     };
 
-    if (cells.slice(headerRow.cells.length).some(Boolean)) {
+    const overflowIndex = findOverflowIndex(table, row);
+    if (overflowIndex >= 0) {
       problems.push(
-        `line ${lineNumber}, column ${cells.findLastIndex(Boolean) + 1}: The cell has no header. Quote a value that contains the separator.`,
+        `line ${lineNumber}, column ${overflowIndex + 1}: The cell has no header. Add one, or join a split value into one cell.`,
       );
       continue;
     }
@@ -89,16 +96,4 @@ function parseEntries(
 
   if (problems.length > 0) throw new RosterError(problems);
   return Array.from(entriesByKey.values(), ({ entry }) => entry);
-}
-
-function getColumnValues(
-  { columnIndexes }: Table,
-  { cells }: Row,
-): Record<string, string> {
-  return Object.fromEntries(
-    Array.from(columnIndexes, ([columnName, index]) => [
-      columnName,
-      cells[index] ?? '',
-    ]),
-  );
 }

@@ -42,6 +42,35 @@ export function findTable(
   return { headerRow, columnIndexes, dataRows };
 }
 
+export function getColumnValues(
+  { columnIndexes }: Table,
+  { cells }: Row,
+): Record<string, string> {
+  return Object.fromEntries(
+    Array.from(columnIndexes, ([columnName, index]) => [
+      columnName,
+      cells[index] ?? '',
+    ]),
+  );
+}
+
+/**
+ * Returns the index of a cell that may continue the value to its left, or -1. A header merged over
+ * several columns or an unquoted separator would otherwise import only the first part of the value.
+ */
+export function findOverflowIndex(
+  { headerRow, columnIndexes }: Table,
+  { cells }: Row,
+): number {
+  const importedIndexes = [...columnIndexes.values()];
+  return cells.findIndex((cell, index) => {
+    const header = headerRow.cells[index];
+    const isUnderMergedHeader =
+      header === '' && importedIndexes.includes(index - 1);
+    return cell !== '' && (header === undefined || isUnderMergedHeader);
+  });
+}
+
 /** Makes `氏 名（必須）` equal `氏名`, and `E-mail` equal `email`. */
 function normalizeLabel(cell: string): string {
   return cell

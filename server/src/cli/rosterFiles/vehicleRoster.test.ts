@@ -46,3 +46,9 @@ it.each([
     parsePlateNumbers(`車両番号\n${PLATE_NUMBER}\n${value}`),
   ).toThrow(expectedMessage);
 });
+
+it('refuses a plate number that is split under a merged header', () => {
+  expect(() => parsePlateNumbers('車両番号,,,\n横浜,500,あ,5678')).toThrow(
+    'line 2, column 2: The cell has no header',
+  );
+});
