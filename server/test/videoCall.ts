@@ -1,0 +1,25 @@
+import assert from 'node:assert/strict';
+import { createScenario, type Scenario } from './scenario.js';
+
+/** Creates a company with a roll call in session, and returns the video token of each role. */
+export async function createVideoCall(
+  server: Parameters<typeof createScenario>[0],
+) {
+  return startVideoCall(await createScenario(server));
+}
+
+export async function startVideoCall(scenario: Scenario) {
+  const { id, videoSession: officerSession } =
+    await scenario.createJoinedRollCall();
+  const { videoSession: driverSession } = await scenario.getRollCall(id);
+  assert(
+    driverSession && officerSession,
+    `Expected a videoSession for rollCallId=${id}`,
+  );
+  return {
+    scenario,
+    rollCallId: id,
+    driverToken: driverSession.token,
+    officerToken: officerSession.token,
+  };
+}
