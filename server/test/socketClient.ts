@@ -29,7 +29,10 @@ export async function connectSocket(namespaceUrl: string, auth: object) {
   );
   onTestFinished(() => void socket.disconnect());
   await new Promise<void>((resolve, reject) =>
-    socket.once('connect', resolve).once('connect_error', reject),
+    socket
+      .once('connect', resolve)
+      .once('connect_error', reject)
+      .once('disconnect', reason => reject(new Error(reason))),
   );
 
   function getPayloads(eventName: string) {
