@@ -18,14 +18,20 @@ export interface CapturedEmail {
 
 const EMAIL_TIMEOUT_MS = 10_000;
 
+const SMTP_OPTIONS = {
+  disabledCommands: ['AUTH', 'STARTTLS'],
+  disableReverseLookup: true,
+  closeTimeout: 100,
+  // Accepts older Japanese carrier addresses, such as taro..y@example.com.
+  lenientAddressParsing: true,
+};
+
 /** An SMTP server on a free loopback port that keeps every message in memory and delivers none. */
 export class SmtpCaptureServer {
   private emails: CapturedEmail[] = [];
   private readonly events = new EventEmitter();
   private readonly smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 100,
+    ...SMTP_OPTIONS,
     onData: (stream, smtpSession, callback) => {
       this.captureEmail(stream, smtpSession).then(() => callback(), callback);
     },

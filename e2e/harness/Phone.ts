@@ -18,6 +18,12 @@ import type { TestStack } from './testStack';
 /** `/phone.html` is the app alone. `/` adds OfficerSimulator and, in a wide window, the panel. */
 type PreviewPath = '/phone.html' | '/';
 
+/** A document of the app's origin that keeps the phone's storage accessible without the app. */
+const IDLE_PATH = `${DEV_API_PATH}/config`;
+
+/** The least time that a driver needs to close the app from the app switcher. */
+const APP_SWITCHER_DURATION_MS = 300;
+
 /** The simulated phone around the app: its process, clock, settings and storage. */
 export class Phone {
   private constructor(
@@ -33,9 +39,8 @@ export class Phone {
     company: TestCompany,
   ): Promise<Phone> {
     await page.clock.install({ time: stack.clock.now() });
-    const phone = new Phone(page, stack, company);
-    await phone.killApp();
-    return phone;
+    await page.goto(stack.previewUrl + IDLE_PATH);
+    return new Phone(page, stack, company);
   }
 
   async launchApp(path: PreviewPath = '/phone.html'): Promise<void> {
@@ -64,12 +69,13 @@ export class Phone {
     await this.launchApp(path);
   }
 
-  /** Loads another document of the same origin, so that the phone's storage stays accessible. */
   async killApp(): Promise<void> {
-    await this.page.goto(`${this.stack.previewUrl}${DEV_API_PATH}/config`);
+    await this.page.clock.runFor(APP_SWITCHER_DURATION_MS);
+    await this.page.goto(this.stack.previewUrl + IDLE_PATH);
   }
 
   async restartApp(): Promise<void> {
+    await this.page.clock.runFor(APP_SWITCHER_DURATION_MS);
     await this.page.reload();
   }
 

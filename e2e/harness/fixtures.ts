@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import type { CompanyDefinition } from '../../dev/seed/sampleCompanies';
 import { DriverApp } from './DriverApp';
+import { Panel, WIDE_VIEWPORT } from './Panel';
 import { Phone } from './Phone';
 import { START_TIME } from './TestClock';
 import { createTestCompany, type TestCompany } from './testCompany';
@@ -32,6 +33,7 @@ export const test = baseTest.extend<TestFixtures, { stack: TestStack }>({
   companyOverrides: [{}, { option: true }],
   async company({ stack, companyOverrides }, provide) {
     stack.clock.setTime(START_TIME);
+    stack.smtpServer.clearEmails();
     const company = await createTestCompany(stack, companyOverrides);
     stack.simulatorTokens[0] = company.officerToken;
     await provide(company);
@@ -45,6 +47,14 @@ export const test = baseTest.extend<TestFixtures, { stack: TestStack }>({
   },
   app: ({ page, stack, locale }, provide) =>
     provide(new DriverApp(page, stack.smtpServer, locale)),
+});
+
+/** For tests that launch `/` in a wide window, where the app runs inside the phone frame. */
+export const panelTest = test.extend<{ panel: Panel }>({
+  viewport: WIDE_VIEWPORT,
+  panel: ({ page }, provide) => provide(new Panel(page)),
+  app: ({ panel, stack, locale }, provide) =>
+    provide(new DriverApp(panel.getPhoneFrame(), stack.smtpServer, locale)),
 });
 
 export { expect };

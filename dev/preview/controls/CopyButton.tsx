@@ -18,7 +18,7 @@ export function CopyButton({ text }: { text: string }): ReactElement {
 
   return (
     <button aria-label={`Copy ${text}`} onClick={copyText}>
-      {text}
+      <span>{text}</span>
       <Icon name={isCopied ? 'check' : 'content-copy'} />
     </button>
   );

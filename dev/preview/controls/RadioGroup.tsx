@@ -7,7 +7,7 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
-export function RadioGroup<Value extends string>({
+export function RadioGroup<Value extends string | number>({
   label,
   options,
   value,

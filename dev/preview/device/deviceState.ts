@@ -8,6 +8,8 @@ export interface DeviceSettings extends Record<
   PermissionStatus
 > {
   isOnline: boolean;
+  /** The phone's text size. The app reads it at launch. */
+  fontScale: number;
   /** The value on the display of the drawn detector. */
   detectorReadingMgL: number;
 }

@@ -10,6 +10,7 @@ export const deviceSettingsStore = createStoredState<DeviceSettings>(
   DEVICE_SETTINGS_KEY,
   {
     isOnline: true,
+    fontScale: 1,
     camera: 'granted',
     microphone: 'granted',
     notifications: 'granted',

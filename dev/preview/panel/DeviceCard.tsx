@@ -8,7 +8,11 @@ import { SwitchRow } from '../controls/SwitchRow';
 import { PERMISSION_LABELS } from '../device/deviceState';
 import { deviceSettingsStore } from '../device/deviceStores';
 import { useStoredState } from '../shared/storedState';
-import { phoneFrameStore, type ColorScheme } from './phoneFrameStore';
+import {
+  phoneFrameStore,
+  restartApp,
+  type ColorScheme,
+} from './phoneFrameStore';
 
 const PERMISSION_OPTIONS: [PermissionStatus, string][] = [
   ['granted', 'Allow'],
@@ -19,18 +23,24 @@ const COLOR_SCHEME_OPTIONS: [ColorScheme, string][] = [
   ['light', 'Light'],
   ['dark', 'Dark'],
 ];
+const FONT_SCALE_OPTIONS: [number, string][] = [
+  [1, '100%'],
+  [1.3, '130%'],
+  [2, '200%'],
+];
+
+function changeFontScale(fontScale: number): void {
+  deviceSettingsStore.updateState({ fontScale });
+  restartApp();
+}
 
 export function DeviceCard(): ReactElement {
   const settings = useStoredState(deviceSettingsStore);
-  const { colorScheme, launchCount } = useStoredState(phoneFrameStore);
+  const { colorScheme } = useStoredState(phoneFrameStore);
   const updateSettings = deviceSettingsStore.updateState;
 
   const restartButton = (
-    <button
-      onClick={() =>
-        phoneFrameStore.updateState({ launchCount: launchCount + 1 })
-      }
-    >
+    <button onClick={restartApp}>
       <Icon name="restart" />
       Restart app
     </button>
@@ -77,6 +87,14 @@ export function DeviceCard(): ReactElement {
           onChange={value =>
             phoneFrameStore.updateState({ colorScheme: value })
           }
+        />
+      </PanelRow>
+      <PanelRow title="Text size">
+        <RadioGroup
+          label="Text size"
+          options={FONT_SCALE_OPTIONS}
+          value={settings.fontScale}
+          onChange={changeFontScale}
         />
       </PanelRow>
     </PanelCard>

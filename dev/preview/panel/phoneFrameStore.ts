@@ -17,3 +17,8 @@ export const phoneFrameStore = createStoredState<PhoneFrameState>(
     launchCount: 0,
   },
 );
+
+export function restartApp(): void {
+  const { launchCount } = phoneFrameStore.getState();
+  phoneFrameStore.updateState({ launchCount: launchCount + 1 });
+}

@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
-import App from '../../../App';
 import { createPreviewAdapters } from '../adapters/createPreviewAdapters';
+import { deviceSettingsStore } from '../device/deviceStores';
+import { applyFontScale } from '../device/fontScale';
 import { interceptNetwork } from '../device/networkInterception';
 import { fetchDevResource } from '../shared/devApi';
 import { renderRoot } from '../shared/renderRoot';
@@ -11,8 +12,11 @@ export async function renderApp(): Promise<void> {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
+  applyFontScale(deviceSettingsStore.getState().fontScale);
 
   const { publicUrl } = await fetchDevResource('config');
   interceptNetwork(window, publicUrl);
+  // socket.io keeps the WebSocket class that exists when it is imported.
+  const { default: App } = await import('../../../App');
   renderRoot(<App device={createPreviewAdapters(publicUrl)} />);
 }
