@@ -9,7 +9,9 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../theme/metrics';
 import { Button } from './Button';
 import { IconTile, type TonedIcon } from './IconTile';
 import { Sheet } from './Sheet';
@@ -84,7 +86,7 @@ export function ConfirmProvider({ children }: Props): ReactElement {
             />
           }
         >
-          <Text color="textSecondary" align="center">
+          <Text color="textSecondary" align="center" style={styles.message}>
             {confirmation.message}
           </Text>
           <Button
@@ -102,3 +104,7 @@ export function ConfirmProvider({ children }: Props): ReactElement {
     </ConfirmContext>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: SPACING.sm },
+});

@@ -43,14 +43,18 @@ export function VehiclePicker({
 
   // Dropdown writes an index into each item, so it must not receive the cached vehicles.
   const options = useMemo(() => {
-    const vehicleOptions = vehicles.map(vehicle => ({
+    const selectedFirst = [
+      ...vehicles.filter(({ id }) => id === vehicleId),
+      ...vehicles.filter(({ id }) => id !== vehicleId),
+    ];
+    const vehicleOptions = selectedFirst.map(vehicle => ({
       value: vehicle.id,
       label: vehicle.plateNumber,
     }));
     return emptyOptionLabel
       ? [{ value: EMPTY_VALUE, label: emptyOptionLabel }, ...vehicleOptions]
       : vehicleOptions;
-  }, [vehicles, emptyOptionLabel]);
+  }, [vehicles, vehicleId, emptyOptionLabel]);
 
   function renderHeader(handleSearch: (text: string) => void): ReactElement {
     function handleClose(): void {

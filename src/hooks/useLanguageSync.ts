@@ -8,11 +8,13 @@ import { useLanguage } from './useLanguage';
 export function useLanguageSync(): void {
   const language = useLanguage();
   const isOnline = useIsOnline();
-  const savedLanguage = useDriverQuery().data?.locale;
+  const { data: driver, dataUpdatedAt } = useDriverQuery();
+  const savedLanguage = driver?.locale;
   const { mutate: updateDriver } = useUpdateDriverMutation();
 
+  // dataUpdatedAt repeats a failed update after the next refetch.
   useEffect(() => {
     if (isOnline && savedLanguage && savedLanguage !== language)
       updateDriver({ locale: language });
-  }, [isOnline, savedLanguage, language, updateDriver]);
+  }, [isOnline, savedLanguage, language, updateDriver, dataUpdatedAt]);
 }

@@ -23,6 +23,8 @@ export interface Formatters {
   formatTimeChange(previousTime: Time, nextTime: Time): string;
   /** "Friday, January 8" */
   formatLongDate(time: Time): string;
+  /** "Jan 8, 2027" */
+  formatDateWithYear(time: Time): string;
   /** "Fri" */
   formatWeekday(time: Time): string;
   /** "January 2027" */
@@ -98,6 +100,8 @@ export function createFormatters(t: TFunction, language: string): Formatters {
     formatTimeChange: (previousTime, nextTime) =>
       `${formatDayTime(previousTime)} → ${formatRelativeTo(nextTime, previousTime)}`,
     formatLongDate: time => toMoment(time).format(t('time.longDateFormat')),
+    formatDateWithYear: time =>
+      toMoment(time).format(t('time.dateWithYearFormat')),
     formatWeekday: time => toMoment(time).format('ddd'),
     formatMonth: time => toMoment(time).format(t('time.monthFormat')),
     formatDistance: kilometers => `${formatKilometers(kilometers)}\u00A0km`,

@@ -35,7 +35,7 @@ function getDepartedAt({
 
 function RollCallDetail({ rollCall }: { rollCall: RollCall }): ReactElement {
   const { t } = useTranslation();
-  const { formatDay } = useFormatters();
+  const { formatDateWithYear } = useFormatters();
   const { photoKey, expiresAt } = rollCall;
 
   return (
@@ -56,7 +56,7 @@ function RollCallDetail({ rollCall }: { rollCall: RollCall }): ReactElement {
       <RecordTimeline rollCall={rollCall} />
       {expiresAt !== null && (
         <Text variant="caption" color="textSecondary" align="center">
-          {t('history.keptUntil', { day: formatDay(expiresAt) })}
+          {t('history.keptUntil', { day: formatDateWithYear(expiresAt) })}
         </Text>
       )}
       <BottomInset />

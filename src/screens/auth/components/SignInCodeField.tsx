@@ -68,6 +68,7 @@ export function SignInCodeField({
       onChangeText={text => onChange(normalizeSignInCode(text))}
       renderCell={renderCell}
       rootStyle={styles.cells}
+      textInputStyle={styles.hiddenInput}
     />
   );
 }
@@ -82,5 +83,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.input,
   },
+  hiddenInput: { color: 'transparent' },
   focusedCell: { borderWidth: 2 },
 });

@@ -13,6 +13,9 @@ import { SPACING } from '../../../theme/metrics';
 
 const MIN_SHORTCUT_WIDTH = 90;
 
+/** A hyphen and a word joiner. Figtree has no glyph for U+2011. */
+const NON_BREAKING_HYPHEN = '-\u2060';
+
 interface ShortcutProps extends TonedIcon {
   label: string;
   onPress: () => void;
@@ -26,12 +29,13 @@ function Shortcut({
   const { fontScale } = useWindowDimensions();
   return (
     <Touchable
+      aria-label={label}
       onPress={onPress}
       style={[styles.shortcut, { flexBasis: MIN_SHORTCUT_WIDTH * fontScale }]}
     >
       <IconTile {...tileProps} />
       <Text variant="secondaryStrong" align="center">
-        {label}
+        {label.replaceAll('-', NON_BREAKING_HYPHEN)}
       </Text>
     </Touchable>
   );

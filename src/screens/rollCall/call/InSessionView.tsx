@@ -17,7 +17,7 @@ import {
 } from '../../../hooks/usePermissions';
 import { FIXED_COLORS } from '../../../theme/colors';
 import { RADII, SPACING } from '../../../theme/metrics';
-import { PermissionNotice } from '../components/PermissionNotice';
+import { PermissionPanel } from '../components/PermissionNotice';
 import { CallControls } from './CallControls';
 import { CALL_HEADER_HEIGHT, CallHeader } from './CallHeader';
 import { ConnectionPanel } from './ConnectionPanel';
@@ -86,7 +86,7 @@ export function InSessionView({ rollCall }: Props): ReactElement {
       ) : (
         <ScrollView contentContainerStyle={styles.status}>
           {state === 'permission_denied' ? (
-            <PermissionNotice
+            <PermissionPanel
               missingNames={permissions.missingNames}
               onOpenSettings={
                 permissions.state === 'denied'

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { CameraDeniedIllustration } from '../../../components/illustrations/CameraDeniedIllustration';
 import { Notice } from '../../../components/Notice';
 import type { PermissionName } from '../../../device/DeviceAdapters';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 interface Props {
   missingNames: readonly PermissionName[];
@@ -16,6 +21,7 @@ function getMissingKey(
   return missingNames.includes('camera') ? 'camera' : 'microphone';
 }
 
+/** Explains a denied call permission before Send. */
 export function PermissionNotice({
   missingNames,
   onOpenSettings,
@@ -31,5 +37,31 @@ export function PermissionNotice({
       message={t(`permissions.call.${missingKey}`)}
       action={{ label: t('permissions.openSettings'), onPress: onOpenSettings }}
     />
+  );
+}
+
+/** Explains a denied call permission where the video would be. */
+export function PermissionPanel({
+  missingNames,
+  onOpenSettings,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const message = t(`permissions.call.${getMissingKey(missingNames)}`);
+  useAnnouncement(message);
+
+  return (
+    <View role="alert">
+      <EmptyState
+        illustration={<CameraDeniedIllustration />}
+        title={t('permissions.callTitle')}
+        message={message}
+      >
+        <Button
+          label={t('permissions.openSettings')}
+          icon="cog-outline"
+          onPress={onOpenSettings}
+        />
+      </EmptyState>
+    </View>
   );
 }

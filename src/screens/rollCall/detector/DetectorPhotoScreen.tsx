@@ -13,9 +13,10 @@ import {
   useRequiredPermissions,
 } from '../../../hooks/usePermissions';
 import type { MainScreenProps } from '../../../navigation/routes';
-import { photoAccepted, photoDiscarded } from '../../../store/draftSlice';
+import { photoAccepted } from '../../../store/draftSlice';
 import { useAppDispatch } from '../../../store/hooks';
 import { StepHeader } from '../components/StepHeader';
+import { useDiscardPhoto } from '../useDiscardPhoto';
 import { useDraftStep } from '../useDraftStep';
 import { CameraDenied } from './CameraDenied';
 import { PhotoPreview } from './PhotoPreview';
@@ -37,6 +38,7 @@ export function DetectorPhotoScreen({
   const dispatch = useAppDispatch();
   const draft = useDraftStep('detector');
   const cameraPermission = useRequiredPermissions(CAMERA_PERMISSIONS);
+  const discardPhoto = useDiscardPhoto(draft);
   const readingInputRef = useRef<TextInput>(null);
 
   const { photo, readingText } = draft;
@@ -53,7 +55,7 @@ export function DetectorPhotoScreen({
       return (
         <PhotoPreview
           photo={photo}
-          onRetake={() => dispatch(photoDiscarded())}
+          onRetake={discardPhoto}
           onUse={() => handleUse(photo.fileName)}
         />
       );

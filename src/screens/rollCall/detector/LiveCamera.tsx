@@ -94,15 +94,24 @@ export function LiveCamera({ isActive, onRestart }: Props): ReactElement {
         />
       </View>
       <View style={styles.guide}>
-        <Text
-          variant="secondaryStrong"
-          color="onPrimary"
-          align="center"
-          maxFontSizeMultiplier={1.3}
-          style={styles.hint}
-        >
-          {t('detector.frameHint')}
-        </Text>
+        <View style={styles.hint}>
+          <Text
+            variant="secondaryStrong"
+            color="onPrimary"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
+            {t('detector.frameHint')}
+          </Text>
+          <Text
+            variant="caption"
+            color="onPrimary"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
+            {t('detector.distanceHint')}
+          </Text>
+        </View>
         <View style={styles.frame} />
       </View>
       <Touchable
@@ -149,7 +158,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.statusCard,
-    overflow: 'hidden',
     backgroundColor: FIXED_COLORS.overlay,
   },
   frame: {

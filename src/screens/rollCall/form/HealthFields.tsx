@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FieldError } from '../../../components/FieldError';
 import { ListCard } from '../../../components/ListCard';
@@ -24,6 +24,12 @@ function HealthField({ question }: { question: HealthQuestion }): ReactElement {
     { value: false, label: t('common.no') },
   ];
 
+  /** The keyboard of the odometer field would cover the remaining questions. */
+  function handleAnswer(answer: boolean): void {
+    Keyboard.dismiss();
+    onChange(answer);
+  }
+
   return (
     <>
       <Row isWrapping style={styles.row}>
@@ -40,7 +46,7 @@ function HealthField({ question }: { question: HealthQuestion }): ReactElement {
           label={label}
           options={options}
           value={value}
-          onChange={onChange}
+          onChange={handleAnswer}
         />
       </Row>
       <FieldError message={error} />

@@ -19,10 +19,9 @@ import {
   usePermissions,
 } from '../../../hooks/usePermissions';
 import type { MainScreenProps } from '../../../navigation/routes';
-import { photoDiscarded, readingEdited } from '../../../store/draftSlice';
-import { useAppDispatch } from '../../../store/hooks';
 import { PermissionNotice } from '../components/PermissionNotice';
 import { StepHeader } from '../components/StepHeader';
+import { useDiscardPhoto } from '../useDiscardPhoto';
 import { useDraftStep } from '../useDraftStep';
 import { DetectorCard } from './DetectorCard';
 import { useSendRollCall } from './useSendRollCall';
@@ -51,8 +50,8 @@ export function RollCallReviewScreen({
   navigation,
 }: MainScreenProps<'RollCallReview'>): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const draft = useDraftStep('call');
+  const discardPhoto = useDiscardPhoto(draft);
   const { duty } = useDuty();
   const isOnline = useIsOnline();
   const permissions = usePermissions(CALL_PERMISSIONS);
@@ -62,10 +61,8 @@ export function RollCallReviewScreen({
   );
   const entries = toRollCallDraft(draft);
 
-  /** A new photo shows a new measurement, so its reading is typed again. */
   function handleRetake(): void {
-    dispatch(photoDiscarded());
-    dispatch(readingEdited(''));
+    discardPhoto();
     navigation.goBack();
   }
 
