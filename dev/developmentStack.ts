@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { createServer, mergeConfig } from 'vite';
+import { createLogger, createServer, mergeConfig, type Logger } from 'vite';
 import { loadEnvironment } from '../server/src/config';
 import { migrateDatabase } from '../server/src/db/migrate';
 import { buildVideoPage } from '../server/video-page/build';
@@ -27,6 +27,17 @@ function loadSecretKey(): string {
   return readFileSync(filePath, 'utf8');
 }
 
+/** Omits the stack trace that Vite prints whenever a closing tab resets a proxied WebSocket. */
+function createViteLogger(): Logger {
+  const logger = createLogger('error', { allowClearScreen: false });
+  return {
+    ...logger,
+    error(message, options) {
+      if (!message.includes('ws proxy')) logger.error(message, options);
+    },
+  };
+}
+
 async function startPreview(backend: Backend): Promise<void> {
   // Signing in once per process keeps reloads and further tabs clear of the sign-in rate limits.
   const officerTokens = await Promise.all(
@@ -36,8 +47,14 @@ async function startPreview(backend: Backend): Promise<void> {
 
   const viteServer = await createServer(
     mergeConfig(createViteConfig('development'), {
+      customLogger: createViteLogger(),
       plugins: [createBackendPlugin(backend, officerTokens)],
-      server: { host: '127.0.0.1', port: PORTS.preview, strictPort: true },
+      server: {
+        host: '127.0.0.1',
+        port: PORTS.preview,
+        strictPort: true,
+        warmup: { clientFiles: ['./*.html'] },
+      },
     }),
   );
   await viteServer.listen();
@@ -70,6 +87,7 @@ export async function runDevelopmentStack(): Promise<void> {
   const databaseUrl = getDatabaseUrl();
   await assertPortsAvailable(PORTS);
   await createDatabaseIfMissing(databaseUrl);
+  console.log('Starting the server, Metro and the preview…');
   await Promise.all([migrateDatabase(databaseUrl), buildVideoPage()]);
 
   const { PUBLIC_URL, TURN_URLS, TURN_SECRET } = loadEnvironment();
@@ -83,10 +101,11 @@ export async function runDevelopmentStack(): Promise<void> {
     TURN_SECRET,
   });
   startMetro(PORTS.Metro);
-  await seedDatabase(backend.config);
+  await seedDatabase(backend.config, new Date());
   await startPreview(backend);
 
   backend.smtpServer.subscribeToEmails(({ recipient, signInCode }) => {
+    if (!signInCode) return;
     console.log(`  Sign-in code for ${recipient}: ${signInCode}`);
   });
   printSummary();

@@ -1,5 +1,4 @@
 // Entry point of index.html: the phone frame beside the panel, or the app alone in a narrow window.
-import './shared/base.css';
 
 const wideWindowQuery = matchMedia(
   '(min-width: 820px) and (min-height: 500px)',

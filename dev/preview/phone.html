@@ -7,7 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <title>Shirafu</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/logo.svg" />
+    <link rel="stylesheet" href="./shared/base.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -1,5 +1,4 @@
 // Entry point of phone.html: the app under a drawn status bar, without OfficerSimulator.
-import './shared/base.css';
 import { renderApp } from './phone/renderApp';
 import { renderSystemBars } from './phone/systemBars';
 

@@ -15,6 +15,7 @@ async function seedCompany(
   database: Queryable,
   mediaStorage: MediaStorage,
   definition: CompanyDefinition,
+  now: Date,
 ): Promise<void> {
   const { company, manager, drivers, vehicles } = await insertCompany(
     database,
@@ -29,13 +30,13 @@ async function seedCompany(
     if (!dayCount || !vehicle) continue;
 
     const history = new HistoryBuilder({ company, manager, driver, vehicle });
-    addSampleHistory(history, new Date(), dayCount);
+    addSampleHistory(history, now, dayCount);
     await history.insertRecords(database, mediaStorage);
   }
 }
 
 /** Adds each sample company that is missing, in one transaction. Existing companies are not changed. */
-export async function seedDatabase(config: Config): Promise<void> {
+export async function seedDatabase(config: Config, now: Date): Promise<void> {
   const mediaStorage = await createMediaStorage(config.media);
   const database = createDatabase(config.databaseUrl);
   try {
@@ -44,7 +45,7 @@ export async function seedDatabase(config: Config): Promise<void> {
       if (existingCompanies.some(({ code }) => code === definition.code))
         continue;
       await runTransaction(database, transaction =>
-        seedCompany(transaction, mediaStorage, definition),
+        seedCompany(transaction, mediaStorage, definition, now),
       );
     }
   } finally {

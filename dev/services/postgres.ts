@@ -66,12 +66,27 @@ async function executeStatement(
   }
 }
 
+/** Connects to the `postgres` database, because the one in databaseUrl may not exist. */
+function executeMaintenanceStatement(
+  databaseUrl: string,
+  statement: string,
+): Promise<void> {
+  return executeStatement(
+    replaceDatabaseName(databaseUrl, 'postgres'),
+    statement,
+  );
+}
+
 function isMissingDatabaseError(error: unknown): boolean {
   return (
     error instanceof SetupError &&
     error.cause instanceof DatabaseError &&
     error.cause.code === INVALID_CATALOG_NAME
   );
+}
+
+export function assertPostgresReachable(databaseUrl: string): Promise<void> {
+  return executeMaintenanceStatement(databaseUrl, 'SELECT 1');
 }
 
 export async function createDatabaseIfMissing(
@@ -81,16 +96,16 @@ export async function createDatabaseIfMissing(
     await executeStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
     if (!isMissingDatabaseError(error)) throw error;
-    await executeStatement(
-      replaceDatabaseName(databaseUrl, 'postgres'),
+    await executeMaintenanceStatement(
+      databaseUrl,
       `CREATE DATABASE ${getQuotedDatabaseName(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,
     );
   }
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
-  return executeStatement(
-    replaceDatabaseName(databaseUrl, 'postgres'),
+  return executeMaintenanceStatement(
+    databaseUrl,
     `DROP DATABASE ${getQuotedDatabaseName(databaseUrl)} WITH (FORCE)`,
   );
 }

@@ -21,6 +21,7 @@ export function createViteConfig(
     configFile: false,
     root: PREVIEW_DIRECTORY,
     cacheDir: path.join(ROOT_DIRECTORY, 'node_modules/.vite'),
+    publicDir: path.join(ROOT_DIRECTORY, 'src/assets'),
     appType: 'mpa',
     logLevel: 'error',
     clearScreen: false,

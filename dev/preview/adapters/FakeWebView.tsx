@@ -36,12 +36,13 @@ export function FakeWebView({
   onMessage,
   onError,
 }: WebViewProps): ReactElement {
-  const pageWindowRef = useRef<Window>(null);
+  const pageWindowRef = useRef<typeof window>(null);
 
   useImperativeHandle(ref, () => ({
     postMessage(data) {
-      pageWindowRef.current?.dispatchEvent(
-        new MessageEvent('message', { data }),
+      const pageWindow = pageWindowRef.current;
+      pageWindow?.dispatchEvent(
+        new pageWindow.MessageEvent('message', { data }),
       );
     },
   }));

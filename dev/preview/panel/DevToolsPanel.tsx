@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import logoUrl from '../../../src/assets/logo.svg';
 import { OfficerCard } from '../officer/OfficerCard';
 import { RecordsCard } from '../officer/RecordsCard';
 import { RequestsCard } from '../officer/RequestsCard';
@@ -12,7 +11,7 @@ export function DevToolsPanel(): ReactElement {
   return (
     <div className="panel">
       <header>
-        <img src={logoUrl} alt="" />
+        <img src="/logo.svg" alt="" />
         <div>
           <h1>Shirafu preview</h1>
           <p>

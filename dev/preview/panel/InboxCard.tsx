@@ -22,10 +22,9 @@ export function InboxCard(): ReactElement {
             <summary>
               <strong>{email.recipient}</strong>
               <small>
-                {formatInstant(email.receivedAt)} · <u>Message</u>
+                {formatInstant(email.receivedAt)} · <u>{email.subject}</u>
               </small>
             </summary>
-            <strong>{email.subject}</strong>
             <p>{email.text}</p>
           </details>
           {email.signInCode && <CopyButton text={email.signInCode} />}

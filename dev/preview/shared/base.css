@@ -20,6 +20,10 @@ body {
   overflow: clip;
 }
 
+html:not([data-splash='hidden']) #root {
+  background: url('/logo.svg') center / 96px no-repeat;
+}
+
 .switch {
   appearance: none;
   flex: none;

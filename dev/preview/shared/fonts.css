@@ -8,7 +8,7 @@
 @font-face {
   font-family: Figtree;
   font-weight: 500;
-  src: url('../../../src/assets/fonts/Figtree-Medium.ttf');
+  src: url('/fonts/Figtree-Medium.ttf');
 }
 @font-face {
   font-family: Figtree;
@@ -19,7 +19,7 @@
 @font-face {
   font-family: Figtree;
   font-weight: 700;
-  src: url('../../../src/assets/fonts/Figtree-Bold.ttf');
+  src: url('/fonts/Figtree-Bold.ttf');
 }
 @font-face {
   font-family: Figtree;
@@ -30,7 +30,7 @@
 @font-face {
   font-family: Figtree;
   font-weight: 800;
-  src: url('../../../src/assets/fonts/Figtree-ExtraBold.ttf');
+  src: url('/fonts/Figtree-ExtraBold.ttf');
 }
 @font-face {
   font-family: MaterialDesignIcons;

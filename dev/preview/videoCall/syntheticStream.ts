@@ -24,7 +24,10 @@ function createVideoTracks(
       drawVideoFrame(context, scene, pageWindow.performance.now() / 1000);
     else pageWindow.clearInterval(intervalId);
   }, FRAME_INTERVAL_MS);
-  return stream.getTracks();
+  // This hint makes the encoder drop frames instead of blurring the drawing.
+  return stream
+    .getTracks()
+    .map(track => Object.assign(track, { contentHint: 'detail' }));
 }
 
 function createSilentAudioTracks(
