@@ -17,7 +17,7 @@ const COMMENTS = {
   },
 };
 
-test('video call', async ({ app, phone, page, stack, captureScreen }) => {
+test('video call', async ({ app, phone, browser, stack, captureScreen }) => {
   const { call, common, home } = app.texts;
   await phone.launchSignedIn();
   await app.prepareDeparture();
@@ -35,8 +35,7 @@ test('video call', async ({ app, phone, page, stack, captureScreen }) => {
   await app.getButton(home.returnToCall).waitFor();
   await captureScreen('call-4-home');
 
-  const panelPage = await page.context().newPage();
-  await panelPage.setViewportSize(WIDE_VIEWPORT);
+  const panelPage = await browser.newPage({ viewport: WIDE_VIEWPORT });
   await panelPage.goto(stack.previewUrl);
   await new Panel(panelPage).selectOfficerMode('Manual');
   await app.getText(call.volumeHint).waitFor();

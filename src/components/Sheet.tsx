@@ -4,6 +4,7 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
+  useId,
   useState,
 } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
@@ -15,6 +16,7 @@ import { SheetPanel, type SheetProps } from './SheetPanel';
 /** A modal bottom sheet. Its children render in SheetHost, outside any navigator or form context. */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen, onClose } = props;
+  const sheetId = useId();
   const registerOpenSheet = useContext(SheetHostContext);
   // Null once the closing animation has ended. Each opening gets a new key, which resets the content.
   const [panelKey, setPanelKey] = useState<number | null>(null);
@@ -46,7 +48,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (panelKey === null) return null;
   return (
     <Portal>
-      <SheetPanel key={panelKey} {...props} />
+      {/* The host renders all sheets as one list, so the key must be unique among them. */}
+      <SheetPanel key={`${sheetId}-${panelKey}`} {...props} />
     </Portal>
   );
 }

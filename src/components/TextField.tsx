@@ -89,7 +89,13 @@ export function TextField({
   };
 
   return (
-    <View ref={fieldRef} collapsable={false} style={styles.field}>
+    <View
+      ref={fieldRef}
+      collapsable={false}
+      style={styles.field}
+      // A message that appears below the focused input must stay above the keyboard too.
+      onLayout={() => isFocused && setFocusedView(fieldRef.current)}
+    >
       {!isLabelHidden && (
         <Text aria-hidden variant="secondaryStrong">
           {label}

@@ -3,9 +3,15 @@ import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 export const WELCOME_ASPECT_RATIO = 390 / 230;
 
+/** Fills its parent. A parent wider than WELCOME_ASPECT_RATIO crops the sky. */
 export function WelcomeIllustration(): ReactElement {
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 390 230">
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="0 0 390 230"
+      preserveAspectRatio="xMidYMax slice"
+    >
       <Circle cx="296" cy="58" r="26" fill="#FDBA74" />
       <Circle cx="296" cy="58" r="40" fill="#FDBA74" opacity={0.18} />
       <Path

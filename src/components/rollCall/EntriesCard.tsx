@@ -8,6 +8,7 @@ import { DetailRow } from '../DetailRow';
 import { ListCard } from '../ListCard';
 import { PlateNumber } from '../PlateNumber';
 
+const MAX_INLINE_WAYPOINT_COUNT = 3;
 const TIME_FIELDS = ['departedAt', 'expectedReturnAt', 'returnedAt'] as const;
 const KILOMETER_FIELDS = [
   'startOdometerKm',
@@ -64,7 +65,11 @@ export function EntriesCard({ entries, header }: Props): ReactElement {
       {KILOMETER_FIELDS.map(renderKilometerRow)}
       {waypoints.length > 0 && (
         <DetailRow label={t('fields.waypoints')}>
-          {formatList(waypoints)}
+          {waypoints.length > MAX_INLINE_WAYPOINT_COUNT
+            ? waypoints
+                .map((waypoint, index) => `${index + 1}. ${waypoint}`)
+                .join('\n')
+            : formatList(waypoints)}
         </DetailRow>
       )}
       <DetailRow

@@ -19,6 +19,7 @@ import {
   isValidCompanyCode,
   normalizeCompanyCode,
 } from '../../domain/credentials';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { companySelected } from '../../store/accountSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -32,6 +33,7 @@ export function CompanyCodeScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const company = useAppSelector(state => state.account.company);
+  const isCompactHeight = useIsCompactHeight();
   const companyLookup = useCompanyLookupMutation();
 
   const { fieldProps, submitForm, isSubmitting } = useSingleFieldForm({
@@ -59,7 +61,12 @@ export function CompanyCodeScreen({
           <LanguageToggle />
         </Row>
         <View aria-hidden style={styles.illustration}>
-          <View style={styles.illustrationCanvas}>
+          <View
+            style={[
+              styles.illustrationCanvas,
+              isCompactHeight && styles.croppedCanvas,
+            ]}
+          >
             <WelcomeIllustration />
           </View>
         </View>
@@ -105,5 +112,6 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACING.xs },
   illustration: { marginHorizontal: -SPACING.lg, marginTop: SPACING.sm },
   illustrationCanvas: { width: '100%', aspectRatio: WELCOME_ASPECT_RATIO },
+  croppedCanvas: { aspectRatio: 390 / 124 },
   input: { letterSpacing: 1.5 },
 });

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { SECOND_MS } from '../../../domain/time';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -21,8 +22,10 @@ interface Props {
 export function ConnectionPanel({ state, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const [isSlow, setIsSlow] = useState(false);
-  const title = t(`call.state.${state}`);
-  const isFallbackShown = state === 'failed' || (isSlow && state !== 'ended');
+  // A video that ends without a verdict following was taken over by the driver's other phone.
+  const hasFailed = state === 'failed' || (state === 'ended' && isSlow);
+  const isFallbackShown = hasFailed || isSlow;
+  const title = t(`call.state.${hasFailed ? 'failed' : state}`);
   useAnnouncement(isFallbackShown ? t('call.phoneFallback') : title);
 
   useEffect(() => {
@@ -32,24 +35,20 @@ export function ConnectionPanel({ state, onRetry }: Props): ReactElement {
 
   return (
     <View role="status" style={styles.panel}>
-      {state === 'failed' ? (
-        <Icon name="video-off-outline" size={36} />
-      ) : (
-        <ActivityIndicator
-          aria-hidden
-          size="large"
-          color={FIXED_COLORS.white}
-        />
-      )}
-      <Text variant="heading" align="center">
-        {title}
-      </Text>
+      <Row gap="md">
+        {hasFailed ? (
+          <Icon name="video-off-outline" />
+        ) : (
+          <ActivityIndicator aria-hidden color={FIXED_COLORS.white} />
+        )}
+        <Text variant="heading">{title}</Text>
+      </Row>
       {isFallbackShown && (
         <Text variant="secondary" align="center">
           {t('call.phoneFallback')}
         </Text>
       )}
-      {state === 'failed' && (
+      {hasFailed && (
         <Button label={t('common.tryAgain')} icon="refresh" onPress={onRetry} />
       )}
     </View>
@@ -60,8 +59,11 @@ const styles = StyleSheet.create({
   panel: {
     alignSelf: 'center',
     alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.xl,
+    gap: SPACING.sm,
+    maxWidth: '100%',
+    marginTop: 'auto',
+    paddingHorizontal: SPACING.lg + SPACING.xs,
+    paddingVertical: SPACING.lg,
     borderRadius: RADII.statusCard,
     backgroundColor: FIXED_COLORS.overlay,
   },

@@ -14,6 +14,7 @@ import { Text } from '../../../components/Text';
 import type { RollCall } from '../../../domain/models';
 import { useAction } from '../../../hooks/useAction';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { SPACING } from '../../../theme/metrics';
 import { StepHeader } from '../components/StepHeader';
@@ -27,6 +28,7 @@ interface Props {
 export function WaitingView({ rollCall }: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isCompactHeight = useIsCompactHeight();
   const askConfirmation = useConfirmation();
   const cancelMutation = useCancelRollCallMutation();
   const [cancelRollCall, isCancelling] = useAction(() =>
@@ -58,7 +60,7 @@ export function WaitingView({ rollCall }: Props): ReactElement {
         <View style={styles.message}>
           <Text
             role="heading"
-            variant="title"
+            variant={isCompactHeight ? 'subtitle' : 'title'}
             align="center"
             maxFontSizeMultiplier={1.4}
           >

@@ -19,7 +19,7 @@ export type VideoCallState =
 
 interface VideoCall {
   state: VideoCallState;
-  /** False after a failure. Unmounting the page discards its WebView. */
+  /** False after a failure or the end of the video. Unmounting the page discards its WebView. */
   isPageMounted: boolean;
   pageHandlers: VideoPageHandlers;
   isMuted: boolean;
@@ -92,6 +92,7 @@ export function useVideoCall(): VideoCall {
   function retryCall(): void {
     setReloadCount(0);
     setFailure(null);
+    if (connectionState === 'ended') markDisconnected();
   }
   useForegroundEffect(retryCall);
 
@@ -102,7 +103,7 @@ export function useVideoCall(): VideoCall {
 
   return {
     state: getState(),
-    isPageMounted: failure === null,
+    isPageMounted: failure === null && connectionState !== 'ended',
     pageHandlers: {
       ref: webViewRef,
       onMessage: handleMessage,
