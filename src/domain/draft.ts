@@ -7,6 +7,7 @@ import {
 import { parseOdometer } from './odometer';
 import { parseReading } from './reading';
 import {
+  isNoteTooLong,
   isRollCallFormValid,
   type RollCallFormContext,
   type RollCallFormValues,
@@ -26,6 +27,9 @@ export interface DraftPhoto {
   /** Set once the server has stored the photo. */
   photoKey: string | null;
 }
+
+/** The photo could not be written to the phone, usually because its storage is full. */
+export class PhotoSaveError extends Error {}
 
 /** An unsent roll call, as persisted on the phone. */
 export interface Draft {
@@ -64,11 +68,12 @@ export function getResumeStep(
   return draft.step;
 }
 
-/** Returns the body of POST /rollcalls, or null while a required entry is missing. */
+/** Returns the body of POST /rollcalls, or null while an entry is missing or malformed. */
 export function toRollCallDraft(draft: Draft): RollCallDraft | null {
   const { id, kind, tripId, requestId, form } = draft;
   const { ill, fatigued, slept, vehicleId } = form;
   if (ill === null || fatigued === null || slept === null) return null;
+  if (isNoteTooLong(form.note)) return null;
 
   const odometerKm = parseOdometer(form.odometerText).value;
   const commonFields = {

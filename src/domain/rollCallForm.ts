@@ -104,6 +104,10 @@ function validateOutOfHours(
   return context.onDutyTrip ? {} : validateVehicle(values, context);
 }
 
+export function isNoteTooLong(note: string): boolean {
+  return countCharacters(note.trim()) > LIMITS.noteMaxLength;
+}
+
 const VALIDATORS = {
   departure: validateDeparture,
   return: validateReturn,
@@ -120,7 +124,7 @@ export function validateRollCallForm(
   for (const question of HEALTH_QUESTIONS) {
     if (values[question] === null) errors[question] = 'answerRequired';
   }
-  if (countCharacters(values.note.trim()) > LIMITS.noteMaxLength) {
+  if (isNoteTooLong(values.note)) {
     errors.note = 'noteTooLong';
   }
   return errors;

@@ -70,6 +70,7 @@ export async function startAppServices(
     stopPersistence,
     connectivityMonitor.startMonitoring(),
     uploadQueue.startUploading(),
+    rollCallSender.startRecovery(),
     startChangeEvents(dependencies),
     startDraftPhotoCleanup(dependencies),
     store.subscribe(applyLanguage),

@@ -1,6 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 
 import type { JpegOptions, Unsubscribe } from '../device/DeviceAdapters';
+import { PhotoSaveError } from '../domain/draft';
 import type { PhotoSource } from '../domain/models';
 import { photoCaptured } from '../store/draftSlice';
 import type { AppStore } from '../store/store';
@@ -27,7 +28,13 @@ export async function saveDraftPhoto(
   { temporaryPath, source, capturedAt }: TemporaryPhoto,
 ): Promise<void> {
   const fileName = `draft-${generateUuid()}.jpg`;
-  await device.photoFiles.savePhoto(temporaryPath, fileName);
+  await device.photoFiles
+    .savePhoto(temporaryPath, fileName)
+    .catch((error: Error) => {
+      throw new PhotoSaveError(
+        `Cannot save fileName=${fileName}: ${error.message}`,
+      );
+    });
   store.dispatch(
     photoCaptured({ fileName, source, capturedAt: capturedAt.toISOString() }),
   );

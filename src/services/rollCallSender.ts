@@ -1,9 +1,12 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import {
   cacheRollCall,
   fetchRollCall,
   queueRollCall,
   saveRollCallDraft,
 } from '../api/rollCalls';
+import type { Unsubscribe } from '../device/DeviceAdapters';
 import { toRollCallDraft } from '../domain/draft';
 import type { RollCall } from '../domain/models';
 import { callStarted } from '../store/callSlice';
@@ -16,6 +19,8 @@ export interface RollCallSender {
   sendDraft(signal: AbortSignal): Promise<void>;
   /** Starts the call if an earlier queue request took effect although its response was lost. */
   recoverSentDraft(): Promise<void>;
+  /** Calls `recoverSentDraft` at each reconnect. */
+  startRecovery(): Unsubscribe;
 }
 
 export function createRollCallSender(
@@ -74,5 +79,11 @@ export function createRollCallSender(
     }
   }
 
-  return { sendDraft, recoverSentDraft };
+  function startRecovery(): Unsubscribe {
+    return onlineManager.subscribe(isOnline => {
+      if (isOnline) void recoverSentDraft();
+    });
+  }
+
+  return { sendDraft, recoverSentDraft, startRecovery };
 }

@@ -40,14 +40,7 @@ function selectUploadTask({
   draft,
   pendingUpload,
 }: RootState): UploadTask | null {
-  // At the details step the form is being edited, so its entries may be invalid.
-  if (
-    !auth.token ||
-    !pendingUpload ||
-    !draft?.photo ||
-    draft.step === 'details'
-  )
-    return null;
+  if (!auth.token || !pendingUpload || !draft?.photo) return null;
   const rollCallDraft = toRollCallDraft(draft);
   return (
     rollCallDraft && { ...pendingUpload, rollCallDraft, photo: draft.photo }
