@@ -8,7 +8,6 @@ type StatsEntry = RTCInboundRtpStreamStats &
   RTCTransportStats &
   RTCIceCandidatePairStats & {
     candidateType?: string;
-    usernameFragment?: string;
   };
 
 /** Small frames keep software encoding fast on a machine with few cores. */
@@ -88,7 +87,9 @@ async function getConnectionStats(): Promise<ConnectionStats> {
   return {
     decodedFrameCount: inboundVideo?.framesDecoded ?? 0,
     localCandidateType: candidate?.candidateType,
-    localUsernameFragment: candidate?.usernameFragment,
+    localUsernameFragment: /a=ice-ufrag:(\S+)/.exec(
+      connections[0]?.currentLocalDescription?.sdp ?? '',
+    )?.[1],
     maxBitrates,
   };
 }

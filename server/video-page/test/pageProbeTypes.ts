@@ -15,6 +15,7 @@ export interface TrackState {
 export interface ConnectionStats {
   decodedFrameCount: number;
   localCandidateType?: string;
+  /** Of the last completed negotiation; Chromium may keep sending on an older pair that works. */
   localUsernameFragment?: string;
   maxBitrates: Record<string, number | undefined>;
 }
