@@ -14,9 +14,9 @@ import {
   createVehicle,
   type FactoryContext,
 } from './factories.js';
-import type { FakeClock } from './fakeClock.js';
+import type { TestClock } from './fakeClock.js';
 
-type ScenarioContext = FactoryContext & { clock: FakeClock };
+export type ScenarioContext = FactoryContext & { clock: TestClock };
 type SignedInDriver = Awaited<ReturnType<typeof createDriver>>;
 type SignedInOfficer = Awaited<ReturnType<typeof createOfficer>>;
 
@@ -70,9 +70,21 @@ export class Scenario {
     );
   }
 
-  /** Saves a departure unless entries has another kind. */
-  saveDraft(entries: object = {}) {
-    return this.driver.api.post<RollCall>('/rollcalls', {
+  /** Returns a scenario for the same driver with a second officer. */
+  async addOfficer() {
+    return new Scenario(
+      this.app,
+      this.company,
+      this.vehicle,
+      this.driver,
+      await createOfficer(this.app, { companyId: this.company.id }),
+      this.manager,
+    );
+  }
+
+  /** Builds the body of a departure unless entries has another kind. */
+  buildDraft(entries: object = {}) {
+    return {
       id: randomUUID(),
       kind: 'departure',
       readingMgL: 0,
@@ -84,7 +96,14 @@ export class Scenario {
       waypoints: ['川崎倉庫'],
       startOdometerKm: 12_000,
       ...entries,
-    });
+    };
+  }
+
+  saveDraft(entries: object = {}) {
+    return this.driver.api.post<RollCall>(
+      '/rollcalls',
+      this.buildDraft(entries),
+    );
   }
 
   async uploadPhoto(
@@ -106,8 +125,11 @@ export class Scenario {
     );
   }
 
-  queueRollCall(rollCallId: string) {
-    return this.driver.api.post<RollCall>(`/rollcalls/${rollCallId}/queue`);
+  queueRollCall(rollCallId: string, precondition?: object) {
+    return this.driver.api.post<RollCall>(
+      `/rollcalls/${rollCallId}/queue`,
+      precondition,
+    );
   }
 
   cancelRollCall(rollCallId: string) {

@@ -76,6 +76,11 @@ export const ERROR_CATALOG = {
     en: 'Take a photo of the detector before sending.',
     ja: '送信する前に検知器を撮影してください。',
   },
+  draft_changed: {
+    status: 409,
+    en: "Your latest entries or photo didn't arrive. Send again.",
+    ja: '最新の入力内容または写真が届いていません。もう一度送信してください。',
+  },
   roll_call_not_draft: {
     status: 409,
     en: 'This roll call has been sent and can no longer be changed.',

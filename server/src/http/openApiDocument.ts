@@ -84,7 +84,7 @@ function createOperation(route: Route): ZodOpenApiOperationObject {
       route.access === 'public' ? [] : [{ [`${route.access}Token`]: [] }],
     requestParams: { ...(params && { path: params }), ...(query && { query }) },
     requestBody: body && {
-      required: true,
+      required: !(body instanceof z.ZodOptional),
       content: { [bodyContentType]: { schema: body } },
     },
     responses: {

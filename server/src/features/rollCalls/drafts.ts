@@ -18,13 +18,17 @@ const EMPTY_TRIP_ENTRIES = {
   endOdometerKm: null,
 };
 
+export function computeDraftSha256(draft: RollCallDraft): string {
+  return computeSha256(JSON.stringify(draft));
+}
+
 /** Creates or replaces a draft's entries, and keeps its photo. */
 export async function saveDraft(
   transaction: DriverTransaction,
   draft: RollCallDraft,
 ): Promise<void> {
   const { database, driver, company, now } = transaction;
-  const draftSha256 = computeSha256(JSON.stringify(draft));
+  const draftSha256 = computeDraftSha256(draft);
 
   const [existingRow] = await selectRollCallRows(transaction, draft.id);
   if (existingRow) {

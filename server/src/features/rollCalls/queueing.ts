@@ -1,5 +1,5 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { rollCalls } from '../../db/schema.js';
+import { rollCalls, type RollCallRow } from '../../db/schema.js';
 import { AppError, assertNoFieldErrors } from '../../http/appError.js';
 import { LIMITS } from '../../limits.js';
 import { addDays, addMinutes, formatLocalDate } from '../../time.js';
@@ -7,6 +7,7 @@ import { assertRequestIsOpen } from '../driverRequests/outOfHoursWindow.js';
 import type { DriverTransaction } from '../drivers/driverTransaction.js';
 import { getVehicle } from '../vehicles/vehicleRepository.js';
 import { toDraft } from './draftMapping.js';
+import { computeDraftSha256 } from './drafts.js';
 import { getEntryErrors } from './entryValidation.js';
 import { resolveLinkedValues } from './linkedValues.js';
 import { enqueuePositiveReadingMail } from './positiveReadingMail.js';
@@ -16,11 +17,13 @@ import {
   getRollCallRow,
   updateRollCall,
 } from './rollCallRepository.js';
+import type { QueuePrecondition } from './rollCallSchemas.js';
 
 /** Does nothing if the roll call has already been sent. */
 export async function queueRollCall(
   transaction: DriverTransaction,
   rollCallId: string,
+  precondition: QueuePrecondition = {},
 ): Promise<void> {
   const { database, company, now } = transaction;
   const draft = await getRollCallRow(transaction, rollCallId);
@@ -32,6 +35,7 @@ export async function queueRollCall(
       'photo_required',
       `rollCallId=${rollCallId} has photoKey=null`,
     );
+  assertPrecondition(draft, precondition);
   if (draft.requestId)
     await assertRequestIsOpen(transaction, draft.requestId, draft.kind);
 
@@ -73,6 +77,23 @@ export async function cancelRollCall(
     deadlineAt: null,
     expiresAt: addDays(now, company.retentionDays),
   });
+}
+
+/** A save or upload that the phone has given up on can still arrive, after its successor. */
+function assertPrecondition(
+  rollCall: RollCallRow,
+  { draft, photoKey }: QueuePrecondition,
+): void {
+  const hasOtherEntries =
+    draft !== undefined && computeDraftSha256(draft) !== rollCall.draftSha256;
+  const hasOtherPhoto =
+    photoKey !== undefined && photoKey !== rollCall.photoKey;
+  if (hasOtherEntries || hasOtherPhoto) {
+    throw new AppError(
+      'draft_changed',
+      `rollCallId=${rollCall.id} fails the precondition: hasOtherEntries=${hasOtherEntries}, hasOtherPhoto=${hasOtherPhoto}`,
+    );
+  }
 }
 
 async function assertNoActiveRollCall({

@@ -5,7 +5,11 @@ import { runDriverTransaction } from '../drivers/driverTransaction.js';
 import { saveDraft } from './drafts.js';
 import { cancelRollCall, queueRollCall } from './queueing.js';
 import { getRollCall, listRollCalls } from './rollCallQueries.js';
-import { rollCallDraftSchema, rollCallSchema } from './rollCallSchemas.js';
+import {
+  queuePreconditionSchema,
+  rollCallDraftSchema,
+  rollCallSchema,
+} from './rollCallSchemas.js';
 
 export const rollCallRoutes = [
   defineRoute(
@@ -63,19 +67,23 @@ export const rollCallRoutes = [
       method: 'post',
       path: '/rollcalls/{id}/queue',
       access: 'driver',
-      input: { params: idParamsSchema },
+      input: {
+        params: idParamsSchema,
+        body: queuePreconditionSchema.optional(),
+      },
       output: rollCallSchema,
       errors: [
         'photo_required',
+        'draft_changed',
         'roll_call_already_active',
         'already_on_duty',
         'not_on_duty',
         'request_not_open',
       ],
     },
-    async ({ context, principal, params }) => {
+    async ({ context, principal, params, body }) => {
       await runDriverTransaction(context, principal.accountId, transaction =>
-        queueRollCall(transaction, params.id),
+        queueRollCall(transaction, params.id, body),
       );
       return getRollCall(context, principal, params.id);
     },

@@ -126,6 +126,16 @@ export const rollCallDraftSchema = z
   ])
   .meta({ id: 'RollCallDraft' });
 
+export const queuePreconditionSchema = z
+  .object({ draft: rollCallDraftSchema, photoKey: z.string() })
+  .partial()
+  .meta({
+    id: 'QueuePrecondition',
+    description:
+      'The last saved draft and uploaded photo. Queueing fails if a delayed request has replaced either.',
+  });
+
+export type QueuePrecondition = z.output<typeof queuePreconditionSchema>;
 export type RollCall = z.output<typeof rollCallSchema>;
 export type RollCallDraft = z.output<typeof rollCallDraftSchema>;
 export type DepartureDraft = z.output<typeof departureDraftSchema>;
