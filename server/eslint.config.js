@@ -33,7 +33,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.test.ts', 'test/**/*.ts'],
+    files: ['**/*.test.ts', 'test/**/*.ts', 'faults/**/*.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',
       // Vitest's asymmetric matchers, such as expect.any(), are untyped.

@@ -1,6 +1,12 @@
 import { AppError } from '../src/http/appError.js';
 import type { Mail, Mailer } from '../src/mail/mailer.js';
 
+export function parseSignInCode(mailText: string | undefined) {
+  const signInCode = mailText?.match(/\b\d{6}\b/)?.[0];
+  if (!signInCode) throw new Error(`No sign-in code in mailText=${mailText}`);
+  return signInCode;
+}
+
 export class FakeMailer implements Mailer {
   isAvailable = true;
   private readonly sentMails: Mail[] = [];
@@ -20,11 +26,6 @@ export class FakeMailer implements Mailer {
   }
 
   getSignInCode(recipient: string) {
-    const signInCode = this.listMails(recipient)
-      .at(-1)
-      ?.text.match(/\b\d{6}\b/)?.[0];
-    if (!signInCode)
-      throw new Error(`No sign-in code was sent to recipient=${recipient}`);
-    return signInCode;
+    return parseSignInCode(this.listMails(recipient).at(-1)?.text);
   }
 }

@@ -3,9 +3,13 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { onTestFinished } from 'vitest';
+import type { RegisterCleanup } from './processes/childProcess.js';
 
-/** Starts an SMTP server on loopback for the current test. */
-export async function startSmtpServer(options: SMTPServerOptions = {}) {
+/** Starts an SMTP server on loopback, by default for the current test. */
+export async function startSmtpServer(
+  options: SMTPServerOptions = {},
+  registerCleanup: RegisterCleanup = onTestFinished,
+) {
   const mails: (ParsedMail & { recipients: string[] })[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -26,7 +30,9 @@ export async function startSmtpServer(options: SMTPServerOptions = {}) {
   });
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  onTestFinished(() => new Promise<void>(resolve => smtpServer.close(resolve)));
+  registerCleanup(
+    () => new Promise<void>(resolve => smtpServer.close(resolve)),
+  );
   return {
     smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     mails,

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
@@ -12,6 +11,7 @@ import { createMediaStorage } from '../src/features/media/mediaStorage.js';
 import { createLogger } from '../src/logger.js';
 import type { Change } from '../src/realtime/changePublisher.js';
 import { ApiClient } from './apiClient.js';
+import { createEnvironmentVariables } from './environmentVariables.js';
 import { FakeClock, INITIAL_TIME } from './fakeClock.js';
 import { FakeMailer } from './fakeMailer.js';
 import { cloneDatabase } from './testDatabase.js';
@@ -25,17 +25,11 @@ export async function createTestEnvironment(
 ) {
   const testDatabase = await cloneDatabase(inject('templateDatabaseName'));
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'shirafu-test-'));
-  const environment = {
+  const environment = createEnvironmentVariables({
     DATABASE_URL: testDatabase.url,
-    PORT: '0',
-    PUBLIC_URL: 'https://shirafu.example.com',
-    SECRET_KEY: randomBytes(32).toString('hex'),
-    SMTP_URL: 'smtp://mail.invalid',
-    MAIL_FROM: 'Shirafu <no-reply@example.com>',
     MEDIA_DIRECTORY: mediaDirectory,
-    LOG_LEVEL: 'silent',
     ...overrides,
-  };
+  });
   const database = createDatabase(testDatabase.url);
 
   afterAll(async () => {

@@ -1,8 +1,6 @@
 import { spawn, type SpawnOptionsWithoutStdio } from 'node:child_process';
 import { once } from 'node:events';
-import { vi } from 'vitest';
-
-const STARTUP_POLL_OPTIONS = { timeout: 60_000, interval: 50 };
+import { waitUntil } from '../waitUntil.js';
 
 /** Vitest's onTestFinished, or afterAll for a process that a whole file shares. */
 export type RegisterCleanup = (cleanUp: () => Promise<void>) => void;
@@ -38,7 +36,7 @@ export async function startProcess(
     );
     try {
       return await Promise.race([
-        vi.waitFor(() => checkReadiness(output), STARTUP_POLL_OPTIONS),
+        waitUntil(() => checkReadiness(output)),
         exit,
       ]);
     } catch (error) {
@@ -51,5 +49,5 @@ export async function startProcess(
   registerCleanup(async () => {
     await stopProcess('SIGKILL');
   });
-  return { stopProcess, waitUntilReady };
+  return { pid: child.pid, stopProcess, waitUntilReady };
 }

@@ -31,7 +31,7 @@ export async function startServerProcess(
     registerCleanup = onTestFinished,
   }: ServerProcessOptions = {},
 ) {
-  const { stopProcess, waitUntilReady } = await startProcess(
+  const { pid, stopProcess, waitUntilReady } = await startProcess(
     process.execPath,
     nodeArguments,
     {
@@ -40,7 +40,7 @@ export async function startServerProcess(
     },
     registerCleanup,
   );
-  return { url: await waitUntilReady(parseListeningUrl), stopProcess };
+  return { url: await waitUntilReady(parseListeningUrl), pid, stopProcess };
 }
 
 function parseListeningUrl(output: string) {

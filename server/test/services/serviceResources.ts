@@ -4,6 +4,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll } from 'vitest';
+import type { RegisterCleanup } from '../processes/childProcess.js';
 
 const assignedPorts = new Set<number>();
 
@@ -18,9 +19,11 @@ export async function findAvailablePort(): Promise<number> {
   return port;
 }
 
-/** The directory is removed after the test file. */
-export async function createTemporaryDirectory() {
+/** By default, the directory is removed after the test file. */
+export async function createTemporaryDirectory(
+  registerCleanup: RegisterCleanup = afterAll,
+) {
   const directory = await mkdtemp(join(tmpdir(), 'shirafu-service-'));
-  afterAll(() => rm(directory, { recursive: true }));
+  registerCleanup(() => rm(directory, { recursive: true }));
   return directory;
 }
