@@ -14,6 +14,7 @@ import {
   countRequests,
   failRoute,
   getLatestRollCall,
+  listRequests,
   restoreRoutes,
   server,
   suspendRoute,
@@ -54,6 +55,21 @@ describe('Send', () => {
     expect(getLatestRollCall()).toMatchObject({
       status: 'queued',
       readingMgL: 0.15,
+    });
+  });
+
+  it('names the entries and photo that the server must have stored', async () => {
+    await resumeDraft({ readingText: '0.15' });
+
+    await pressButton('Send');
+
+    const savedDraft = await listRequests('POST /rollcalls')
+      .at(-1)
+      .request.json();
+    const [{ request }] = listRequests(QUEUE_ROUTE);
+    expect(await request.json()).toEqual({
+      draft: savedDraft,
+      photoKey: 'draft-1.jpg',
     });
   });
 

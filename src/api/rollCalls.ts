@@ -8,7 +8,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { RollCall, RollCallDraft } from '../domain/models';
+import type {
+  QueuePrecondition,
+  RollCall,
+  RollCallDraft,
+} from '../domain/models';
 import { isRollCallActive } from '../domain/rollCalls';
 import { SECOND_MS } from '../domain/time';
 import { hasErrorStatus } from './errors';
@@ -40,15 +44,16 @@ export async function saveRollCallDraft(
     .data;
 }
 
+/** The server refuses if an abandoned request has since replaced the entries or photo of `precondition`. */
 export async function queueRollCall(
   httpClient: HttpClient,
-  rollCallId: string,
+  precondition: QueuePrecondition,
   signal: AbortSignal,
 ): Promise<RollCall> {
   return (
     await httpClient.post<RollCall>(
-      `/rollcalls/${rollCallId}/queue`,
-      undefined,
+      `/rollcalls/${precondition.draft.id}/queue`,
+      precondition,
       { signal },
     )
   ).data;

@@ -12,6 +12,7 @@ export type DriverRequest = Schemas['DriverRequest'];
 export type DriverUpdate = Schemas['DriverUpdate'];
 export type Health = Schemas['Health'];
 export type NewDriverRequest = Schemas['NewDriverRequest'];
+export type QueuePrecondition = Required<Schemas['QueuePrecondition']>;
 export type RollCall = Schemas['RollCall'];
 export type RollCallDraft = Schemas['RollCallDraft'];
 export type Trip = Schemas['Trip'];

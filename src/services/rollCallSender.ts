@@ -65,9 +65,17 @@ export function createRollCallSender(
       await uploadQueue.flushUpload();
     }
 
+    const photoKey = store.getState().draft?.photo?.photoKey;
+    if (!photoKey)
+      throw new Error(`Cannot send draftId=${draft.id}: photoKey is missing`);
+
     store.dispatch(sendAttempted());
     await persistor.flush();
-    return queueRollCall(httpClient, draft.id, signal);
+    return queueRollCall(
+      httpClient,
+      { draft: rollCallDraft, photoKey },
+      signal,
+    );
   }
 
   async function sendDraft(signal: AbortSignal): Promise<void> {
