@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
+import { REDUCED_FONT_SCALE } from '../theme/typography';
 import { Text } from './Text';
 
 interface Props {
@@ -38,7 +39,7 @@ export function Footer({
           variant="secondary"
           color="textSecondary"
           align="center"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={REDUCED_FONT_SCALE}
         >
           {hint}
         </Text>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { FIXED_COLORS } from '../theme/colors';
 import { RADII, SPACING } from '../theme/metrics';
+import { REDUCED_FONT_SCALE } from '../theme/typography';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -20,7 +21,7 @@ export function OfflineBanner(): ReactElement | null {
       <Text
         variant="secondaryStrong"
         color="onPrimary"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={REDUCED_FONT_SCALE}
       >
         {t('common.offlineBanner')}
       </Text>

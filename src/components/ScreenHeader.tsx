@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '../theme/metrics';
+import { REDUCED_FONT_SCALE } from '../theme/typography';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -35,7 +36,7 @@ export function ScreenHeader({
           role="heading"
           variant="button"
           align="center"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={REDUCED_FONT_SCALE}
           style={styles.title}
         >
           {title}

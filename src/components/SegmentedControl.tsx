@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDevice } from '../device/DeviceContext';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
@@ -26,6 +26,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: Props<Value>): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { haptics } = useDevice();
 
   function handleSelect(option: Option<Value>): void {
@@ -48,7 +49,7 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             accessibilityHint={label}
             onPress={() => handleSelect(option)}
-            style={styles.target}
+            style={[styles.target, { minWidth: MIN_SEGMENT_WIDTH * fontScale }]}
           >
             <View
               style={[
@@ -71,11 +72,12 @@ export function SegmentedControl<Value>({
   );
 }
 
+const MIN_SEGMENT_WIDTH = 58;
 const SEGMENT_INSET = 3;
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.input },
-  target: { flexGrow: 1, minWidth: 62, padding: SEGMENT_INSET },
+  target: { flexGrow: 1, padding: SEGMENT_INSET },
   segment: {
     minHeight: SIZES.touchTarget - 2 * SEGMENT_INSET,
     justifyContent: 'center',

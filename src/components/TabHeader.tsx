@@ -13,7 +13,7 @@ interface Props {
 export function TabHeader({ title, children }: Props): ReactElement {
   return (
     <Row isSpread isWrapping style={styles.header}>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+      <Text role="heading" variant="title">
         {title}
       </Text>
       {children}

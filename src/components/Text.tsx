@@ -5,7 +5,7 @@ import type { ColorName } from '../theme/colors';
 import { useFontFamily } from '../theme/fontFamily';
 import { useTheme } from '../theme/ThemeContext';
 import {
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   type TextVariant,
   TYPOGRAPHY,
 } from '../theme/typography';
@@ -30,7 +30,7 @@ export function Text({
   const fontFamily = useFontFamily();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         styles.text,
         TYPOGRAPHY[variant],

@@ -12,7 +12,7 @@ import { useFontFamily } from '../theme/fontFamily';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import {
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   type TextVariant,
   TYPOGRAPHY,
 } from '../theme/typography';
@@ -73,7 +73,7 @@ export function TextField({
   const inputProps: TextInputProps = {
     'aria-label': label,
     keyboardAppearance: colorScheme,
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    maxFontSizeMultiplier: getMaxFontScale(textVariant),
     placeholderTextColor: colors.textSecondary,
     style: [styles.input, { fontFamily, fontSize, fontWeight, color }, style],
     onFocus: () => {

@@ -2,6 +2,9 @@ import type { TextStyle } from 'react-native';
 
 export const MAX_FONT_SCALE = 2;
 
+/** The limit for text that is already large, or that sits in an area that does not scroll. */
+export const REDUCED_FONT_SCALE = 1.35;
+
 function createTextStyle(
   fontSize: number,
   lineHeight: number,
@@ -25,3 +28,9 @@ export const TYPOGRAPHY = {
 };
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return variant === 'display' || variant === 'title'
+    ? REDUCED_FONT_SCALE
+    : MAX_FONT_SCALE;
+}

@@ -44,7 +44,7 @@ function LabeledTime({
       <Text variant="secondary" color="textSecondary">
         {label}
       </Text>
-      <Text variant="title" color={color} isTabular maxFontSizeMultiplier={1.4}>
+      <Text variant="title" color={color} isTabular>
         {timeText}
       </Text>
     </View>

@@ -42,9 +42,7 @@ export function SignInCodeField({
         aria-hidden
         style={[styles.cell, isFocused && styles.focusedCell, colorStyle]}
       >
-        <Text variant="title" maxFontSizeMultiplier={1.4}>
-          {symbol}
-        </Text>
+        <Text variant="title">{symbol}</Text>
       </View>
     );
   }

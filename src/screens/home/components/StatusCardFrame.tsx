@@ -7,6 +7,7 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { FIXED_COLORS, type Gradient } from '../../../theme/colors';
 import { RADII, SPACING } from '../../../theme/metrics';
+import { REDUCED_FONT_SCALE } from '../../../theme/typography';
 
 interface Props {
   gradient: Gradient;
@@ -28,15 +29,14 @@ export function StatusCardFrame({
       <GradientFill gradient={gradient} />
       <Row>
         <View style={styles.text}>
-          <Text variant="secondaryStrong" color="onPrimary">
+          <Text
+            variant="secondaryStrong"
+            color="onPrimary"
+            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+          >
             {caption}
           </Text>
-          <Text
-            role="heading"
-            variant="display"
-            color="onPrimary"
-            maxFontSizeMultiplier={1.4}
-          >
+          <Text role="heading" variant="display" color="onPrimary">
             {title}
           </Text>
         </View>

@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { FIXED_COLORS } from '../../../theme/colors';
 import { RADII, SPACING } from '../../../theme/metrics';
+import { REDUCED_FONT_SCALE } from '../../../theme/typography';
 
 interface ControlProps {
   icon: IconName;
@@ -27,7 +28,7 @@ function Control({
       <View style={[styles.icon, isHighlighted && styles.highlightedIcon]}>
         <Icon name={icon} size={26} />
       </View>
-      <Text variant="captionStrong" maxFontSizeMultiplier={1.4}>
+      <Text variant="captionStrong" maxFontSizeMultiplier={REDUCED_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

@@ -11,11 +11,11 @@ import type { RollCall } from '../../../domain/models';
 import { FIXED_COLORS } from '../../../theme/colors';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
+import { REDUCED_FONT_SCALE } from '../../../theme/typography';
 import { Stopwatch } from './Stopwatch';
 
 /** Fixed, because the video page places the self-view below it. */
 export const CALL_HEADER_HEIGHT = 68;
-const MAX_FONT_SCALE = 1.3;
 
 interface Props {
   rollCall: RollCall;
@@ -36,14 +36,14 @@ export function CallHeader({ rollCall, isConnected }: Props): ReactElement {
           role="heading"
           variant="bodyStrong"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={REDUCED_FONT_SCALE}
         >
           {rollCall.officerName}
         </Text>
         <Text
           variant="caption"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={REDUCED_FONT_SCALE}
         >
           {t('call.officerRole')}
         </Text>

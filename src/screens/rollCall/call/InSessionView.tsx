@@ -17,6 +17,7 @@ import {
 } from '../../../hooks/usePermissions';
 import { FIXED_COLORS } from '../../../theme/colors';
 import { RADII, SPACING } from '../../../theme/metrics';
+import { REDUCED_FONT_SCALE } from '../../../theme/typography';
 import { PermissionPanel } from '../components/PermissionNotice';
 import { CallControls } from './CallControls';
 import { CALL_HEADER_HEIGHT, CallHeader } from './CallHeader';
@@ -37,11 +38,18 @@ function CallSummary({ rollCall: { kind, readingMgL } }: Props): ReactElement {
     <View style={styles.summary}>
       <Row gap="xs">
         <Icon name={ROLL_CALL_KIND_ICONS[kind]} size={18} />
-        <Text variant="secondaryStrong" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="secondaryStrong"
+          maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+        >
           {`${t(`rollCall.kind.${kind}`)} · ${formatReadingWithUnit(readingMgL)}`}
         </Text>
       </Row>
-      <Text variant="caption" align="center" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="caption"
+        align="center"
+        maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+      >
         {t('call.volumeHint')}
       </Text>
     </View>

@@ -17,6 +17,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { SPACING } from '../../../theme/metrics';
+import { REDUCED_FONT_SCALE } from '../../../theme/typography';
 import { StepHeader } from '../components/StepHeader';
 import { Stopwatch } from './Stopwatch';
 import { WaitingRings } from './WaitingRings';
@@ -62,7 +63,7 @@ export function WaitingView({ rollCall }: Props): ReactElement {
             role="heading"
             variant={isCompactHeight ? 'subtitle' : 'title'}
             align="center"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
           >
             {t('call.waitingTitle')}
           </Text>

@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { DRAFT_STEPS, type DraftStep } from '../../../domain/draft';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
+import { REDUCED_FONT_SCALE } from '../../../theme/typography';
 
 interface Props {
   title: string;
@@ -50,7 +51,7 @@ export function StepHeader({
               <Text
                 variant="captionStrong"
                 color={isReached ? 'accent' : 'textSecondary'}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={REDUCED_FONT_SCALE}
               >
                 {index + 1} {t(`rollCall.step.${step}`)}
               </Text>

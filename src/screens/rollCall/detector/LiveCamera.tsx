@@ -16,6 +16,7 @@ import {
 import { useServices } from '../../../services/ServicesContext';
 import { FIXED_COLORS } from '../../../theme/colors';
 import { RADII, SPACING } from '../../../theme/metrics';
+import { REDUCED_FONT_SCALE } from '../../../theme/typography';
 import { useCameraStatus } from './useCameraStatus';
 
 interface CameraSideButtonProps {
@@ -99,7 +100,7 @@ export function LiveCamera({ isActive, onRestart }: Props): ReactElement {
             variant="secondaryStrong"
             color="onPrimary"
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
           >
             {t('detector.frameHint')}
           </Text>
@@ -107,7 +108,7 @@ export function LiveCamera({ isActive, onRestart }: Props): ReactElement {
             variant="caption"
             color="onPrimary"
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
           >
             {t('detector.distanceHint')}
           </Text>

@@ -65,12 +65,7 @@ export function ResultView({ rollCall, outcome }: Props): ReactElement {
       <ScrollContent>
         <OutcomeIcon {...ROLL_CALL_OUTCOME_ICONS[outcome]} />
         <View style={styles.message}>
-          <Text
-            role="heading"
-            variant="title"
-            align="center"
-            maxFontSizeMultiplier={1.4}
-          >
+          <Text role="heading" variant="title" align="center">
             {title}
           </Text>
           <Text color="textSecondary" align="center">
