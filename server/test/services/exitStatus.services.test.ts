@@ -4,7 +4,10 @@ import { FakeClock } from '../fakeClock.js';
 import { createScenario } from '../scenario.js';
 import { connectEventsSocket } from '../socketClient.js';
 import { createTestEnvironment } from '../testApp.js';
-import { SERVER_DIRECTORY, startServerProcess } from './serverProcess.js';
+import {
+  SERVER_DIRECTORY,
+  startServerProcess,
+} from '../processes/serverProcess.js';
 
 const { environment, database } = await createTestEnvironment();
 
