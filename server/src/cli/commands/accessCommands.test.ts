@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createAdminCli } from '../../../test/adminCli.js';
-import { createOfficer } from '../../../test/factories.js';
+import { createOfficer, signIn } from '../../../test/factories.js';
 import { createScenario, type Scenario } from '../../../test/scenario.js';
 import { createTestApp } from '../../../test/testApp.js';
 
@@ -162,6 +162,35 @@ describe('change-driver-email', () => {
     await changeEmail('new@example.com');
 
     expect(await scenario.driver.api.get('/me')).toMatchObject({ status: 401 });
+  });
+
+  describe('for a driver who is also an officer', () => {
+    const createOfficerAccount = () =>
+      createOfficer(app, {
+        companyId: scenario.company.id,
+        email: scenario.driver.email,
+      });
+
+    it('signs the officer account out', async () => {
+      const officer = await createOfficerAccount();
+
+      await changeEmail('new@example.com');
+
+      expect(await officer.api.get('/officer/queue')).toMatchObject({
+        status: 401,
+      });
+    });
+
+    it('still refuses their own roll call', async () => {
+      const officer = await createOfficerAccount();
+      const { id } = await scenario.createQueuedRollCall();
+
+      await changeEmail('new@example.com');
+
+      const { api } = await signIn(app, { officerId: officer.id });
+      const response = await scenario.joinRollCall(id, { ...officer, api });
+      expect(response.body.code).toBe('own_roll_call');
+    });
   });
 
   it("refuses another driver's address", async () => {

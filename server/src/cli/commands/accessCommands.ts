@@ -4,7 +4,7 @@ import type { AdminContext } from '../adminContext.js';
 import {
   deactivateAccount,
   reactivateAccount,
-  revokeSessionsByEmail,
+  revokeAuthSessionsByEmail,
 } from '../repositories/accounts.js';
 import { getCompanyId } from '../repositories/companies.js';
 import { isDriverOnDuty, listOfficers } from '../repositories/rosters.js';
@@ -19,7 +19,7 @@ export function createAccessCommands({
       .description('sign an address out on every device')
       .action(async ({ company, email }: AccountOptions) => {
         const companyId = await getCompanyId(getDatabase(), company);
-        const revokedCount = await revokeSessionsByEmail(getDatabase(), {
+        const revokedCount = await revokeAuthSessionsByEmail(getDatabase(), {
           companyId,
           email,
         });

@@ -38,50 +38,65 @@ export async function reactivateAccount(
   await updateAccount(database, table, key, { active: true });
 }
 
+/** Moves the driver's officer account too, because the shared address identifies them as one person. */
 export function changeDriverEmail(
   database: Database,
   key: AccountKey,
   newEmail: string,
 ): Promise<void> {
   return runTransaction(database, async transaction => {
-    const conflictCount = await transaction.$count(
-      drivers,
-      matchesKey(drivers, { ...key, email: newEmail }),
-    );
-    if (conflictCount > 0)
-      throw new Error(`A driver with email=${newEmail} already exists.`);
-    const driverId = await updateAccount(transaction, drivers, key, {
-      email: newEmail,
-    });
-    await revokeCredentials(transaction, [driverId]);
+    await changeAccountEmail(transaction, drivers, key, newEmail);
+    if (await lockAccount(transaction, officers, key))
+      await changeAccountEmail(transaction, officers, key, newEmail);
   });
 }
 
-/** Covers both accounts of a person who is a driver and an officer. Returns the session count. */
-export function revokeSessionsByEmail(
+/** Covers both accounts of a person who is a driver and an officer. Returns the revoked count. */
+export function revokeAuthSessionsByEmail(
   database: Database,
   key: AccountKey,
 ): Promise<number> {
   return runTransaction(database, async transaction => {
-    const accounts = await transaction
-      .select({ id: drivers.id })
-      .from(drivers)
-      .where(matchesKey(drivers, key))
-      .unionAll(
-        transaction
-          .select({ id: officers.id })
-          .from(officers)
-          .where(matchesKey(officers, key)),
-      );
-    if (accounts.length === 0)
+    const accountIds = [
+      await lockAccount(transaction, drivers, key),
+      await lockAccount(transaction, officers, key),
+    ].filter(accountId => accountId !== undefined);
+    if (accountIds.length === 0)
       throw new Error(
         `None of the company's drivers or officers has email=${key.email}.`,
       );
-    return revokeCredentials(
-      transaction,
-      accounts.map(account => account.id),
-    );
+    return revokeCredentials(transaction, accountIds);
   });
+}
+
+/** Returns the account's ID, if it exists. The row lock waits for a sign-in that is in progress. */
+async function lockAccount(
+  transaction: Queryable,
+  table: AccountTable,
+  key: AccountKey,
+): Promise<string | undefined> {
+  const [account] = await transaction
+    .select({ id: table.id })
+    .from(table)
+    .where(matchesKey(table, key))
+    .for('no key update');
+  return account?.id;
+}
+
+async function changeAccountEmail(
+  transaction: Queryable,
+  table: AccountTable,
+  key: AccountKey,
+  newEmail: string,
+): Promise<void> {
+  if (await lockAccount(transaction, table, { ...key, email: newEmail }))
+    throw new Error(
+      `An account with email=${newEmail} already exists among the company's ${getTableName(table)}.`,
+    );
+  const accountId = await updateAccount(transaction, table, key, {
+    email: newEmail,
+  });
+  await revokeCredentials(transaction, [accountId]);
 }
 
 async function updateAccount(
@@ -110,7 +125,7 @@ async function revokeCredentials(
   await database
     .delete(signInCodes)
     .where(inArray(signInCodes.accountId, accountIds));
-  const revokedSessions = await database
+  const revokedRows = await database
     .delete(authSessions)
     .where(
       or(
@@ -119,7 +134,7 @@ async function revokeCredentials(
       ),
     )
     .returning({ id: authSessions.id });
-  return revokedSessions.length;
+  return revokedRows.length;
 }
 
 function matchesKey(
