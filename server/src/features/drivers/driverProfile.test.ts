@@ -1,7 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { createVehicle } from '../../../test/factories.js';
 import { createScenario, type Scenario } from '../../../test/scenario.js';
 import { createTestApp } from '../../../test/testApp.js';
+import { vehicles } from '../../db/schema.js';
 
 const app = await createTestApp();
 let scenario: Scenario;
@@ -53,6 +55,20 @@ it('ignores read-only fields', async () => {
     displayName: scenario.driver.displayName,
     email: scenario.driver.email,
   });
+});
+
+it('accepts the profile that it returned after the default vehicle is deactivated', async () => {
+  const { api } = scenario.driver;
+  await api.put('/me', { defaultVehicleId: scenario.vehicle.id });
+  await app.database
+    .update(vehicles)
+    .set({ active: false })
+    .where(eq(vehicles.id, scenario.vehicle.id));
+  const { body: profile } = await api.get('/me');
+
+  const response = await api.put('/me', { ...profile, locale: 'en' });
+
+  expect(response.body).toMatchObject({ defaultVehicleId: null, locale: 'en' });
 });
 
 it('refuses an inactive default vehicle', async () => {

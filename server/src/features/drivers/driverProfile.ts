@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { getOnlyRow } from '../../db/database.js';
-import { companies, drivers } from '../../db/schema.js';
+import { companies, drivers, vehicles } from '../../db/schema.js';
 import { ValidationError } from '../../http/appError.js';
 import { FIELD_MESSAGES } from '../../http/fieldMessages.js';
 import type { Principal } from '../auth/authSessions.js';
@@ -9,6 +9,7 @@ import { toCompany } from '../companies/companies.js';
 import { getVehicle } from '../vehicles/vehicleRepository.js';
 import type { Driver, DriverUpdate } from './driverSchemas.js';
 
+/** defaultVehicleId is null while that vehicle is inactive. */
 export async function getDriver(
   { database, clock }: AppContext,
   driverId: string,
@@ -20,13 +21,20 @@ export async function getDriver(
         companyId: drivers.companyId,
         email: drivers.email,
         displayName: drivers.displayName,
-        defaultVehicleId: drivers.defaultVehicleId,
+        defaultVehicleId: vehicles.id,
         defaultWaypoints: drivers.defaultWaypoints,
         locale: drivers.locale,
         company: companies,
       })
       .from(drivers)
       .innerJoin(companies, eq(companies.id, drivers.companyId))
+      .leftJoin(
+        vehicles,
+        and(
+          eq(vehicles.id, drivers.defaultVehicleId),
+          eq(vehicles.active, true),
+        ),
+      )
       .where(eq(drivers.id, driverId)),
   );
   return { ...driver, company: toCompany(driver.company, clock.now()) };
