@@ -1,7 +1,8 @@
-import { AppError } from '../../http/appError.js';
+import { AppError, assertNoFieldErrors } from '../../http/appError.js';
 import type { Principal } from '../auth/authSessions.js';
 import type { DriverTransaction } from '../drivers/driverTransaction.js';
 import { getOnDutyTrip, updateTrip } from '../trips/tripLifecycle.js';
+import { getScheduleErrors } from '../trips/tripValidation.js';
 import { getRequestRow, updateRequest } from './driverRequestRepository.js';
 import type { DriverRequest, RequestResponse } from './driverRequestSchemas.js';
 
@@ -35,9 +36,10 @@ export async function respondToRequest(
     request.tripId
   ) {
     const trip = await getOnDutyTrip(transaction, request.tripId);
-    await updateTrip(transaction, trip, {
-      expectedReturnAt: request.requestedTime,
-    });
+    const values = { expectedReturnAt: request.requestedTime };
+    // An officer may have corrected the departure since the request was submitted.
+    assertNoFieldErrors(getScheduleErrors({ ...trip, ...values }));
+    await updateTrip(transaction, trip, values);
   }
   return updateRequest(transaction, request, {
     status,

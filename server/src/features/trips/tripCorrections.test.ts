@@ -96,6 +96,27 @@ describe('correction', () => {
     },
   );
 
+  it("cannot move a returned trip's expected return before its departure", async () => {
+    await scenario.createDecidedRollCall(returnEntries);
+
+    const response = await correctTrip({
+      expectedReturnAt: app.clock.getInstant(-1),
+    });
+
+    expect(response.body.fieldErrors).toHaveProperty('expectedReturnAt');
+  });
+
+  it('prevents the acceptance of a return change that it contradicts', async () => {
+    const { body: request } = await scenario.submitRequest({
+      type: 'return_change',
+    });
+    await correctTrip({ departedAt: request.requestedTime });
+
+    const response = await scenario.respondToRequest(request.id);
+
+    expect(response.body.fieldErrors).toHaveProperty('expectedReturnAt');
+  });
+
   it('cannot make the distance negative', async () => {
     await scenario.createDecidedRollCall(returnEntries);
 

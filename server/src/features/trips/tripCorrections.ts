@@ -20,7 +20,7 @@ import {
   updateTrip,
 } from './tripLifecycle.js';
 import type { NewTripCorrection, TripClosure } from './tripSchemas.js';
-import { getReturnErrors } from './tripValidation.js';
+import { getReturnErrors, getScheduleErrors } from './tripValidation.js';
 
 interface TripChange {
   type: 'correction' | 'close';
@@ -102,17 +102,19 @@ function getCorrectionErrors(
   now: Date,
 ): FieldErrors {
   const correctedTrip = { ...trip, ...values };
-  const errors = getReturnErrors(correctedTrip, now);
-  if (trip.status === 'returned') return errors;
+  const isOnDuty = trip.status === 'on_duty';
+  // The expected return of a returned trip must not block the correction of its departure.
+  const changesSchedule =
+    values.expectedReturnAt ?? (isOnDuty && values.departedAt);
+  const errors = {
+    ...getReturnErrors(correctedTrip, now),
+    ...(changesSchedule && getScheduleErrors(correctedTrip)),
+  };
 
-  if (values.returnedAt) errors.returnedAt = FIELD_MESSAGES.tripNotReturned;
-  if (values.endOdometerKm !== undefined)
+  if (isOnDuty && values.returnedAt)
+    errors.returnedAt = FIELD_MESSAGES.tripNotReturned;
+  if (isOnDuty && values.endOdometerKm !== undefined)
     errors.endOdometerKm = FIELD_MESSAGES.tripNotReturned;
-  const { departedAt, expectedReturnAt } = correctedTrip;
-  const changesSchedule = Boolean(values.departedAt ?? values.expectedReturnAt);
-  if (changesSchedule && departedAt && expectedReturnAt <= departedAt) {
-    errors.expectedReturnAt = FIELD_MESSAGES.expectedReturnNotAfterDeparture;
-  }
   return errors;
 }
 

@@ -1,3 +1,4 @@
+import type { TripRow } from '../../db/schema.js';
 import type { FieldErrors } from '../../http/appError.js';
 import {
   FIELD_MESSAGES,
@@ -30,4 +31,13 @@ export function getReturnErrors(
     errors.endOdometerKm = formatEndOdometerMessage(startOdometerKm);
   }
   return errors;
+}
+
+export function getScheduleErrors({
+  departedAt,
+  expectedReturnAt,
+}: Pick<TripRow, 'departedAt' | 'expectedReturnAt'>): FieldErrors {
+  return departedAt && expectedReturnAt <= departedAt
+    ? { expectedReturnAt: FIELD_MESSAGES.expectedReturnNotAfterDeparture }
+    : {};
 }
