@@ -58,7 +58,7 @@ export function CallHeader({ rollCall, isConnected }: Props): ReactElement {
         <Stopwatch
           variant="captionStrong"
           color={tone}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={REDUCED_FONT_SCALE}
           startedAt={rollCall.joinedAt}
         />
       </Row>
