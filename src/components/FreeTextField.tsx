@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { countCharacters } from '../domain/text';
@@ -24,12 +24,11 @@ export function FreeTextField({
   style,
   ...fieldProps
 }: Props): ReactElement {
-  const [initialText] = useState(text);
   const characterCount = countCharacters(text);
 
   return (
     <TextField
-      defaultValue={initialText}
+      defaultValue={text}
       style={[fieldProps.multiline && styles.multiline, style]}
       {...fieldProps}
     >

@@ -17,6 +17,8 @@ interface Props<Value> {
   options: Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** Fills the parent's width. Otherwise the control is as wide as its labels. */
+  isStretched?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -24,6 +26,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isStretched = false,
 }: Props<Value>): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -49,7 +52,11 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             accessibilityHint={label}
             onPress={() => handleSelect(option)}
-            style={[styles.target, { minWidth: MIN_SEGMENT_WIDTH * fontScale }]}
+            style={[
+              styles.target,
+              isStretched && styles.stretchedTarget,
+              { minWidth: MIN_SEGMENT_WIDTH * fontScale },
+            ]}
           >
             <View
               style={[
@@ -77,7 +84,8 @@ const SEGMENT_INSET = 3;
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.input },
-  target: { flexGrow: 1, padding: SEGMENT_INSET },
+  stretchedTarget: { flexGrow: 1 },
+  target: { padding: SEGMENT_INSET },
   segment: {
     minHeight: SIZES.touchTarget - 2 * SEGMENT_INSET,
     justifyContent: 'center',

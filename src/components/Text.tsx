@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import {
+  Text as NativeText,
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  type TextProps,
+} from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { useFontFamily } from '../theme/fontFamily';
@@ -23,19 +29,26 @@ export function Text({
   color = 'text',
   align,
   isTabular = false,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: Props): ReactElement {
   const { colors } = useTheme();
   const fontFamily = useFontFamily();
+  const maxFontScale = maxFontSizeMultiplier ?? getMaxFontScale(variant);
+  // Android applies the limit to the font size but not to the line height.
+  const isLineHeightOversized =
+    Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontScale;
+
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
         TYPOGRAPHY[variant],
         { fontFamily, color: colors[color], textAlign: align },
         isTabular && styles.tabular,
+        isLineHeightOversized && styles.naturalLineHeight,
         style,
       ]}
       {...textProps}
@@ -45,5 +58,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
+  naturalLineHeight: { lineHeight: undefined },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -6,7 +6,14 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { useFontFamily } from '../theme/fontFamily';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
@@ -42,6 +49,21 @@ export interface TextFieldProps extends Omit<
   children?: ReactNode;
 }
 
+/**
+ * Returns `text` as it was when `styleKey` last changed. Fabric resets an uncontrolled input to its
+ * `defaultValue` when a text attribute changes, and a `defaultValue` that followed each keystroke
+ * would interrupt Japanese text composition.
+ */
+function useStableDefaultValue(
+  text: string | undefined,
+  styleKey: string,
+): string | undefined {
+  const [snapshot, setSnapshot] = useState({ text, styleKey });
+  if (snapshot.styleKey !== styleKey) setSnapshot({ text, styleKey });
+  return snapshot.text;
+}
+
+/** For an uncontrolled input, pass the current text as `defaultValue`. */
 export function TextField({
   label,
   ref,
@@ -52,11 +74,14 @@ export function TextField({
   error,
   isAlarming = false,
   isInSheet = false,
+  defaultValue,
   onBlur,
   children,
   style,
   ...otherProps
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { colors, colorScheme } = useTheme();
   const fontFamily = useFontFamily();
   const { setFocusedView } = useScrollContent();
@@ -70,8 +95,16 @@ export function TextField({
   const { fontSize, fontWeight } = TYPOGRAPHY[textVariant];
   const color = isAlarming ? colors.danger : colors.text;
 
+  const stableDefaultValue = useStableDefaultValue(
+    defaultValue,
+    [color, fontFamily, fontScale].join(),
+  );
+
   const inputProps: TextInputProps = {
     'aria-label': label,
+    defaultValue: stableDefaultValue,
+    // The label of the button above an iOS number pad is otherwise always English.
+    inputAccessoryViewButtonLabel: t('common.done'),
     keyboardAppearance: colorScheme,
     maxFontSizeMultiplier: getMaxFontScale(textVariant),
     placeholderTextColor: colors.textSecondary,

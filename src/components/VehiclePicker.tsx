@@ -1,16 +1,24 @@
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Vehicle } from '../domain/models';
 import { matchesPlateNumber } from '../domain/vehicles';
+import { useDisclosure } from '../hooks/useDisclosure';
 import { FIXED_COLORS } from '../theme/colors';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { OptionSheet } from './OptionSheet';
 import { PlateNumber } from './PlateNumber';
 import { Row } from './Row';
 import type { Option } from './SegmentedControl';
@@ -39,6 +47,7 @@ export function VehiclePicker({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const [sheet, openSheet] = useDisclosure();
   const dropdownRef = useRef<IDropdownRef>(null);
 
   // Dropdown writes an index into each item, so it must not receive the cached vehicles.
@@ -55,6 +64,19 @@ export function VehiclePicker({
       ? [{ value: EMPTY_VALUE, label: emptyOptionLabel }, ...vehicleOptions]
       : vehicleOptions;
   }, [vehicles, vehicleId, emptyOptionLabel]);
+
+  /** The dropdown's modal is a single element to VoiceOver, which could select nothing in it. */
+  async function openPicker(): Promise<void> {
+    const usesVoiceOver =
+      Platform.OS === 'ios' &&
+      (await AccessibilityInfo.isScreenReaderEnabled());
+    if (usesVoiceOver) openSheet();
+    else dropdownRef.current?.open();
+  }
+
+  function handleSelect(value: string): void {
+    onChange(value === EMPTY_VALUE ? null : value);
+  }
 
   function renderHeader(handleSearch: (text: string) => void): ReactElement {
     function handleClose(): void {
@@ -121,7 +143,14 @@ export function VehiclePicker({
 
   return (
     <View>
-      {renderTrigger(() => dropdownRef.current?.open())}
+      {renderTrigger(openPicker)}
+      <OptionSheet
+        {...sheet}
+        title={t('vehiclePicker.title')}
+        options={options}
+        value={vehicleId ?? EMPTY_VALUE}
+        onChange={handleSelect}
+      />
       {/* Only the library's list is shown: its own trigger has no role or pressed state. */}
       <View aria-hidden style={styles.libraryTrigger}>
         <Dropdown
@@ -132,9 +161,7 @@ export function VehiclePicker({
           labelField="label"
           valueField="value"
           value={vehicleId ?? EMPTY_VALUE}
-          onChange={(option: Option<string>) =>
-            onChange(option.value === EMPTY_VALUE ? null : option.value)
-          }
+          onChange={(option: Option<string>) => handleSelect(option.value)}
           search
           searchQuery={matchesPlateNumber}
           autoScroll={false}

@@ -35,7 +35,7 @@ export function useSingleFieldForm({
   onSubmit,
 }: Options): SingleFieldForm {
   const form = useForm({ defaultValues: { text: initialText } });
-  const { field, fieldState, formState } = useController({
+  const { field, fieldState } = useController({
     control: form.control,
     name: 'text',
     rules: { validate: validateText },
@@ -54,7 +54,7 @@ export function useSingleFieldForm({
   );
 
   const fieldProps = {
-    defaultValue: formState.defaultValues?.text,
+    defaultValue: field.value,
     error: fieldState.error?.message,
     onChangeText: field.onChange,
     onSubmitEditing: submitForm,

@@ -63,6 +63,7 @@ export function OutOfHoursRequestScreen(): ReactElement {
       >
         <LabeledField label={t('outOfHours.kind')}>
           <SegmentedControl
+            isStretched
             label={t('outOfHours.kind')}
             options={KINDS.map(value => ({
               value,
