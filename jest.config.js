@@ -23,7 +23,7 @@ module.exports = {
     '^(\\..*/(?:globals|polling-xhr|websocket))\\.node\\.js$': '$1.js',
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
-  globalSetup: '<rootDir>/src/testing/setTimeZone.js',
+  globalSetup: '<rootDir>/src/testing/setWorkerEnvironment.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
@@ -35,6 +35,17 @@ module.exports = {
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+  // React reads these for every element, and a global lookup is slow in Jest's sandbox.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'Map',
+    'Math',
+    'Object',
+    'Reflect',
+    'Set',
+    'String',
   ],
   // Jest's default on two cores is one worker.
   maxWorkers: 2,

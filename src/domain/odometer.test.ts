@@ -42,7 +42,7 @@ describe('parseOdometer', () => {
     expect(parseOdometer(text)).toEqual({ error: expectedError });
   });
 
-  it('parses every value, plain or grouped, in every input style', () => {
+  it('parses any value, plain or grouped, in any input style', () => {
     const property = fc.property(
       tenthsArbitrary,
       fc.constantFrom(String, formatKilometers),

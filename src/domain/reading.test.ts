@@ -44,7 +44,7 @@ describe('parseReading', () => {
     expect(parseReading(text)).toEqual({ error: expectedError });
   });
 
-  it('parses every reading from 0.00 to 2.00 in every input style', () => {
+  it('parses any reading from 0.00 to 2.00 in any input style', () => {
     const property = fc.property(
       fc.integer({ min: 0, max: 200 }),
       fc.constantFrom('.', ','),

@@ -6,8 +6,7 @@ import { format } from 'node:util';
 import App from '../../App';
 import type { DeviceAdapters } from '../device/DeviceAdapters';
 import type { RootState } from '../store/store';
-import { flushUpdates } from './clock';
-import { NOW_MS } from './factories';
+import { flushUpdates, installFakeClock } from './clock';
 import { createFakeAdapters } from './fakeAdapters';
 import { phone, resetPhone } from './fakePhone';
 import { resetServer, server } from './fakeServer';
@@ -88,10 +87,7 @@ export async function dumpStorage(): Promise<string> {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({
-    now: NOW_MS,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
+  installFakeClock();
   consoleMessages = [];
   for (const level of ['warn', 'error'] as const) {
     jest

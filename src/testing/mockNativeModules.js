@@ -11,12 +11,14 @@ jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
   default: require('./fakeNetworking').fakeNetworking,
 }));
 
-// The test renderer has no native views, and bottom-sheet warns if a scroll view has no handle.
+// The test renderer has no native views. bottom-sheet warns if a scroll view has no handle.
 jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
-  ...jest.requireActual(
-    'react-native/Libraries/ReactNative/RendererImplementation',
-  ),
   findNodeHandle: () => 1,
+  dispatchCommand() {},
+  unstable_batchedUpdates: applyUpdates => applyUpdates(),
+}));
+jest.mock('react-native/Libraries/Renderer/shims/ReactFabric', () => ({
+  findHostInstance_DEPRECATED: () => null,
 }));
 
 // The vehicle dropdown opens only after it has measured its trigger.

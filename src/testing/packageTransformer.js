@@ -1,6 +1,6 @@
 const { createTransformer } = require('babel-jest');
 
-/** Like Metro's inline requires, lazy imports skip the many library modules that the app never uses. */
+/** Transforms node_modules like babel.config.js, without the output that Jest does not use. */
 module.exports = createTransformer({
   configFile: false,
   babelrc: false,
@@ -9,15 +9,24 @@ module.exports = createTransformer({
     [
       'module:@react-native/babel-preset',
       {
+        // Like Metro's inline requires, this skips the modules that the app never uses.
         lazyImportExportTransform: () => true,
         unstable_transformProfile: 'hermes-stable',
       },
     ],
   ],
   overrides: [
+    // babel-jest replaces a top-level sourceMaps option.
+    { sourceMaps: false },
     {
-      test: /reanimated|worklets|gesture-handler|bottom-sheet|zoom-toolkit/,
-      plugins: ['react-native-worklets/plugin'],
+      test: /reanimated|bottom-sheet|zoom-toolkit/,
+      exclude: /reanimated.*\/(common|css|layoutReanimation)\//,
+      plugins: [
+        [
+          'react-native-worklets/plugin',
+          { omitNativeOnlyData: true, disableSourceMaps: true },
+        ],
+      ],
     },
   ],
 });

@@ -1,3 +1,0 @@
-module.exports = function setTimeZone() {
-  process.env.TZ = 'Asia/Tokyo';
-};
