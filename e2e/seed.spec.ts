@@ -5,6 +5,7 @@ import {
 } from '../dev/apiClient';
 import { seedDatabase } from '../dev/seed/seedDatabase';
 import { requestToken } from '../dev/services/signIn';
+import { createMediaStorage } from '../server/src/features/media/mediaStorage';
 import { expect, test } from './harness/fixtures';
 
 const JUST_AFTER_MIDNIGHT = new Date('2027-01-12T00:05:00+09:00');
@@ -55,4 +56,20 @@ test('seeding again changes nothing', async ({ stack }) => {
   await seedDatabase(stack.config, JUST_AFTER_MIDNIGHT);
 
   expect(await listRollCalls()).toEqual(expectedRollCalls);
+});
+
+test('seeding again replaces a missing photo', async ({ stack }) => {
+  const photoKey = (await listRollCalls())[0]!.photoKey!;
+  const mediaStorage = await createMediaStorage(stack.config.media);
+  await mediaStorage.deletePhoto(photoKey);
+
+  await seedDatabase(stack.config, JUST_AFTER_MIDNIGHT);
+
+  const photo = await unwrapResponse(
+    api.GET('/media/{photoKey}', {
+      params: { path: { photoKey } },
+      parseAs: 'blob',
+    }),
+  );
+  expect(photo.type).toBe('image/jpeg');
 });

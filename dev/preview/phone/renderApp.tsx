@@ -1,5 +1,7 @@
 import { TextInput } from 'react-native';
 import { createPreviewAdapters } from '../adapters/createPreviewAdapters';
+import { observeAccessibilityTree } from '../device/accessibilityTree';
+import { emulateBackButton } from '../device/backButton';
 import { deviceSettingsStore } from '../device/deviceStores';
 import { applyFontScale } from '../device/fontScale';
 import { interceptNetwork } from '../device/networkInterception';
@@ -13,6 +15,8 @@ export async function renderApp(): Promise<void> {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
   applyFontScale(deviceSettingsStore.getState().fontScale);
+  observeAccessibilityTree();
+  emulateBackButton();
 
   const { publicUrl } = await fetchDevResource('config');
   interceptNetwork(window, publicUrl);
