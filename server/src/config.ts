@@ -30,8 +30,6 @@ export interface Config {
 
 type Environment = Record<string, string | undefined>;
 
-export class ConfigError extends Error {}
-
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const commaSeparatedSchema = z
   .string()
@@ -109,7 +107,7 @@ export function loadEnvironment(): Environment {
   return process.env;
 }
 
-/** Throws a ConfigError that names every missing or invalid variable. */
+/** Throws an error that names every missing or invalid variable. */
 export function parseConfig(environment: Environment): Config {
   const variables = omitEmptyValues(environment);
   const hasPrefix = (prefix: string): boolean =>
@@ -171,7 +169,7 @@ function parseSections<Sections>(
     ({ path: [, variableName], message }) =>
       `  ${String(variableName)}: ${message}`,
   );
-  throw new ConfigError(
+  throw new Error(
     ['Invalid configuration (see .env.example):', ...lines].join('\n'),
   );
 }

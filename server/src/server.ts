@@ -19,13 +19,13 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
-export interface ServerOptions {
+interface ServerOptions {
   config: Config;
   clock?: Clock;
   logger?: Logger;
 }
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   /** Stops accepting connections and waits for running requests and jobs. */
   close(): Promise<void>;

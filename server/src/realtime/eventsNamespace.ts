@@ -7,7 +7,7 @@ import {
 } from './handshakeMiddleware.js';
 import type { RealtimeContext } from './realtimeContext.js';
 
-export interface ChangeEvents {
+interface ChangeEvents {
   changed: (event: ChangeEvent) => void;
 }
 

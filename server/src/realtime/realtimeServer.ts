@@ -13,7 +13,7 @@ const MESSAGE_MAX_BYTES = 64 * 1024;
 /** The longest that a socket outlives its auth session or call when a notification is lost. */
 const REVALIDATION_INTERVAL_MS = 10_000;
 
-export interface RealtimeServer {
+interface RealtimeServer {
   publisher: ChangePublisher;
   attach(httpServer: HttpServer): void;
   /** Closes the sockets, which clients then reconnect, and the attached HTTP server. */

@@ -4,9 +4,9 @@ declare global {
   }
 }
 
-export type CallState = 'connecting' | 'connected' | 'reconnecting' | 'ended';
+type CallState = 'connecting' | 'connected' | 'reconnecting' | 'ended';
 
-export type ErrorReason =
+type ErrorReason =
   | 'permission_denied'
   | 'media_unavailable'
   | 'insecure_context'

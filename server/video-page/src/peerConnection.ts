@@ -12,7 +12,7 @@ const VIDEO_ENCODING: RTCRtpEncodingParameters = {
   networkPriority: 'low',
 };
 
-export interface PeerConnectionOptions {
+interface PeerConnectionOptions {
   connectionId: number;
   iceServers: IceServer[];
   localStream: MediaStream;

@@ -53,7 +53,7 @@ function parseEntries(
       `line ${headerRow.lineNumber}: No rows follow the header.`,
     ]);
 
-  const problems: string[] = [];
+  const errorMessages: string[] = [];
   const entriesByKey = new Map<
     string,
     { entry: RosterEntry; lineNumber: number }
@@ -61,18 +61,18 @@ function parseEntries(
   for (const row of dataRows) {
     const { lineNumber } = row;
     const values = getColumnValues(table, row);
-    const addProblem = (columnName: string, message: string): void => {
+    const addCellError = (columnName: string, message: string): void => {
       const quotedValue = JSON.stringify(
         values[columnName]?.slice(0, QUOTED_VALUE_MAX_LENGTH),
       );
-      problems.push(
+      errorMessages.push(
         `line ${lineNumber}, column "${columnName}", value ${quotedValue}: ${message}`,
       );
     };
 
     const overflowIndex = findOverflowIndex(table, row);
     if (overflowIndex >= 0) {
-      problems.push(
+      errorMessages.push(
         `line ${lineNumber}, column ${overflowIndex + 1}: The cell has no header. Add one, or join a split value into one cell.`,
       );
       continue;
@@ -80,20 +80,20 @@ function parseEntries(
     const { data: entry, error } = entrySchema.safeParse(values);
     if (error) {
       for (const issue of error.issues)
-        addProblem(String(issue.path[0]), formatSchemaIssue(issue));
+        addCellError(String(issue.path[0]), formatSchemaIssue(issue));
       continue;
     }
-    const earlier = entriesByKey.get(entry.key);
-    if (!earlier) {
+    const firstOccurrence = entriesByKey.get(entry.key);
+    if (!firstOccurrence) {
       entriesByKey.set(entry.key, { entry, lineNumber });
-    } else if (earlier.entry.label !== entry.label) {
-      addProblem(
+    } else if (firstOccurrence.entry.label !== entry.label) {
+      addCellError(
         keyColumnName,
-        `Line ${earlier.lineNumber} already lists it as "${earlier.entry.label}".`,
+        `Line ${firstOccurrence.lineNumber} already lists it as "${firstOccurrence.entry.label}".`,
       );
     }
   }
 
-  if (problems.length > 0) throw new RosterError(problems);
+  if (errorMessages.length > 0) throw new RosterError(errorMessages);
   return Array.from(entriesByKey.values(), ({ entry }) => entry);
 }

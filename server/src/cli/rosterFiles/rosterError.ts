@@ -1,10 +1,10 @@
-const MAX_LISTED_PROBLEM_COUNT = 200;
+const MAX_LISTED_ERROR_COUNT = 200;
 
 export class RosterError extends Error {
-  constructor(problems: string[]) {
-    const lines = problems.slice(0, MAX_LISTED_PROBLEM_COUNT);
-    if (problems.length > lines.length)
-      lines.push(`... and ${problems.length - lines.length} more.`);
+  constructor(errorMessages: string[]) {
+    const lines = errorMessages.slice(0, MAX_LISTED_ERROR_COUNT);
+    if (errorMessages.length > lines.length)
+      lines.push(`... and ${errorMessages.length - lines.length} more.`);
     super(['Nothing was imported.', ...lines].join('\n  '));
   }
 }

@@ -16,7 +16,7 @@ export interface CsvFormat {
   timeZone: string;
 }
 
-export type CsvValue = string | number | Date | LocalizedText | null;
+type CsvValue = string | number | Date | LocalizedText | null;
 
 export interface CsvColumn<Row> {
   header: LocalizedText;

@@ -1,10 +1,13 @@
+import type { AppContext } from '../../context.js';
 import { trips } from '../../db/schema.js';
 import { createPageSchema, dateRangeSchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { createListSchema, idParamsSchema } from '../../http/schemas.js';
+import type { Principal } from '../auth/authSessions.js';
 import {
   getOwningDriverId,
   runDriverTransaction,
+  type DriverTransaction,
 } from '../drivers/driverTransaction.js';
 import { getCompanyTrip, listCompanyTrips } from './officerTripQueries.js';
 import { closeTrip, correctTrip } from './tripCorrections.js';
@@ -16,7 +19,23 @@ import {
   officerTripSchema,
   tripClosureSchema,
   tripFilterSchema,
+  type OfficerTrip,
 } from './tripSchemas.js';
+
+/** Runs an officer's change in the transaction of the trip's driver, and returns the changed trip. */
+async function changeCompanyTrip(
+  context: AppContext,
+  officer: Principal,
+  tripId: string,
+  applyChange: (transaction: DriverTransaction) => Promise<void>,
+): Promise<OfficerTrip> {
+  const driverId = await getOwningDriverId(context.database, trips, {
+    id: tripId,
+    companyId: officer.companyId,
+  });
+  await runDriverTransaction(context, driverId, applyChange);
+  return getCompanyTrip(context, officer, tripId);
+}
 
 export const tripRoutes = [
   defineRoute(
@@ -70,16 +89,10 @@ export const tripRoutes = [
       output: officerTripSchema,
       errors: ['not_on_duty'],
     },
-    async ({ context, principal, params: { id }, body }) => {
-      const driverId = await getOwningDriverId(context.database, trips, {
-        id,
-        companyId: principal.companyId,
-      });
-      await runDriverTransaction(context, driverId, transaction =>
+    ({ context, principal, params: { id }, body }) =>
+      changeCompanyTrip(context, principal, id, transaction =>
         correctTrip(transaction, id, principal, body),
-      );
-      return getCompanyTrip(context, principal, id);
-    },
+      ),
   ),
   defineRoute(
     {
@@ -92,15 +105,9 @@ export const tripRoutes = [
       output: officerTripSchema,
       errors: ['not_on_duty'],
     },
-    async ({ context, principal, params: { id }, body }) => {
-      const driverId = await getOwningDriverId(context.database, trips, {
-        id,
-        companyId: principal.companyId,
-      });
-      await runDriverTransaction(context, driverId, transaction =>
+    ({ context, principal, params: { id }, body }) =>
+      changeCompanyTrip(context, principal, id, transaction =>
         closeTrip(transaction, id, principal, body),
-      );
-      return getCompanyTrip(context, principal, id);
-    },
+      ),
   ),
 ];
