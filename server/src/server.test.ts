@@ -5,8 +5,6 @@ import { startSmtpServer } from '../test/smtpServer.js';
 import { createTestEnvironment } from '../test/testApp.js';
 import { startServer } from './server.js';
 
-const POLL_OPTIONS = { timeout: 15_000 };
-
 const { config, database } = await createTestEnvironment();
 const clock = new FakeClock();
 
@@ -26,7 +24,7 @@ it('finishes a running request before it closes', async () => {
     companyCode: company.code,
     email: driver.email,
   });
-  await expect.poll(() => heldConnections, POLL_OPTIONS).toHaveLength(1);
+  await expect.poll(() => heldConnections).toHaveLength(1);
 
   const closing = server.close();
   heldConnections.forEach(acceptConnection => acceptConnection());
@@ -51,7 +49,7 @@ it('delivers outbox mail that a stopped process left', async () => {
   onTestFinished(() => secondServer.close());
 
   await expect
-    .poll(() => mails, POLL_OPTIONS)
+    .poll(() => mails)
     .toMatchObject([{ recipients: [scenario.manager.email] }]);
 });
 

@@ -3,7 +3,7 @@ import type { ApiError } from '../src/http/appError.js';
 import { assertDocumentedResponse } from './openApiValidation.js';
 
 /** The type of a value after JSON serialization. */
-export type Json<Value> = Value extends Date
+type Json<Value> = Value extends Date
   ? string
   : Value extends object
     ? { [Key in keyof Value]: Json<Value[Key]> }

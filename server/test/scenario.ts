@@ -195,9 +195,14 @@ export class Scenario {
     return { ...draft, ...getSuccessBody(await this.uploadPhoto(draft.id)) };
   }
 
-  async createQueuedRollCall(entries: object = {}) {
+  /** Saves a draft with a photo, and returns the response to queueing it. */
+  async sendRollCall(entries: object = {}) {
     const { id } = await this.createDraftWithPhoto(entries);
-    return getSuccessBody(await this.queueRollCall(id));
+    return this.queueRollCall(id);
+  }
+
+  async createQueuedRollCall(entries: object = {}) {
+    return getSuccessBody(await this.sendRollCall(entries));
   }
 
   async createJoinedRollCall(entries: object = {}) {

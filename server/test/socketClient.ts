@@ -1,8 +1,6 @@
 import { io } from 'socket.io-client';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import type { JoinResult } from '../src/features/videoSessions/signalingProtocol.js';
-
-export const POLL_OPTIONS = { timeout: 15_000, interval: 10 };
 
 export const OFFER = {
   type: 'offer',
@@ -43,10 +41,9 @@ export async function connectSocket(namespaceUrl: string, auth: object) {
 
   /** Returns the payload of the first event with eventName, also if it has already arrived. */
   async function waitForEvent(eventName: string) {
-    await vi.waitFor(
-      () => expect(events.map(({ name }) => name)).toContain(eventName),
-      POLL_OPTIONS,
-    );
+    await expect
+      .poll(() => events.map(({ name }) => name))
+      .toContain(eventName);
     return getPayloads(eventName)[0];
   }
 

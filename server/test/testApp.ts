@@ -14,7 +14,7 @@ import { ApiClient } from './apiClient.js';
 import { createEnvironmentVariables } from './environmentVariables.js';
 import { FakeClock, INITIAL_TIME } from './fakeClock.js';
 import { FakeMailer } from './fakeMailer.js';
-import { cloneDatabase } from './testDatabase.js';
+import { cloneDatabase, executeOnCluster } from './testDatabase.js';
 
 /**
  * Creates a migrated database, a media directory and their configuration, and removes them after
@@ -24,6 +24,10 @@ export async function createTestEnvironment(
   overrides: Record<string, string> = {},
 ) {
   const testDatabase = await cloneDatabase(inject('templateDatabaseName'));
+  // A throwaway database does not need to wait for the disk at each commit.
+  await executeOnCluster(
+    `ALTER DATABASE ${testDatabase.name} SET synchronous_commit = off`,
+  );
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'shirafu-test-'));
   const environment = createEnvironmentVariables({
     DATABASE_URL: testDatabase.url,

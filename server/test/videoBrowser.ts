@@ -12,7 +12,6 @@ import {
   LOOPBACK_WEBRTC_ARGUMENTS,
 } from './chromium.js';
 
-const POLL_OPTIONS = { timeout: 20_000, interval: 50 };
 /** More frames than a jitter buffer holds on loopback. */
 const EXPECTED_NEW_FRAME_COUNT = 4;
 
@@ -22,7 +21,7 @@ interface VideoPageOptions extends ProbeOptions {
   parameters?: Record<string, string>;
 }
 
-export class VideoPage {
+class VideoPage {
   constructor(readonly page: Page) {}
 
   /** The callback runs in the browser, so it cannot refer to the test's variables. */
@@ -35,7 +34,7 @@ export class VideoPage {
   }
 
   pollProbe<Result>(callback: (probe: PageProbe) => Result | Promise<Result>) {
-    return expect.poll(() => this.runProbe(callback), POLL_OPTIONS);
+    return expect.poll(() => this.runProbe(callback));
   }
 
   getConnectionStats() {

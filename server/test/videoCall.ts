@@ -9,17 +9,17 @@ export async function createVideoCall(
 }
 
 export async function startVideoCall(scenario: Scenario) {
-  const { id, videoSession: officerSession } =
+  const { id, videoSession: officerVideoSession } =
     await scenario.createJoinedRollCall();
-  const { videoSession: driverSession } = await scenario.getRollCall(id);
+  const { videoSession: driverVideoSession } = await scenario.getRollCall(id);
   assert(
-    driverSession && officerSession,
+    driverVideoSession && officerVideoSession,
     `Expected a videoSession for rollCallId=${id}`,
   );
   return {
     scenario,
     rollCallId: id,
-    driverToken: driverSession.token,
-    officerToken: officerSession.token,
+    driverToken: driverVideoSession.token,
+    officerToken: officerVideoSession.token,
   };
 }

@@ -21,9 +21,7 @@ async function runDuringOutage<Result>(callback: () => Promise<Result>) {
     await executeOnCluster(
       `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${app.databaseName}' AND usename = current_user`,
     );
-    await expect
-      .poll(() => app.database.$client.totalCount, { timeout: 10_000 })
-      .toBe(0);
+    await expect.poll(() => app.database.$client.totalCount).toBe(0);
     return await callback();
   } finally {
     await executeOnCluster(

@@ -2,11 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { getSuccessBody } from '../../test/apiClient.js';
 import { signIn } from '../../test/factories.js';
 import { createScenario, type Scenario } from '../../test/scenario.js';
-import {
-  connectEventsSocket,
-  connectSocket,
-  POLL_OPTIONS,
-} from '../../test/socketClient.js';
+import { connectEventsSocket, connectSocket } from '../../test/socketClient.js';
 import { createTestServer } from '../../test/testServer.js';
 import { createVideoCall } from '../../test/videoCall.js';
 import { SERVER_LIMITS } from '../limits.js';
@@ -14,7 +10,7 @@ import { SERVER_LIMITS } from '../limits.js';
 const server = await createTestServer();
 
 /** Submits a request and returns the event that it causes. */
-async function causeChange(scenario: Scenario) {
+async function triggerChangeEvent(scenario: Scenario) {
   const { id } = getSuccessBody(await scenario.submitRequest());
   return { resource: 'driverRequest', id };
 }
@@ -68,7 +64,7 @@ describe('access', () => {
 
     await otherAuthSession.api.post('/auth/sign-out');
 
-    const expectedEvent = await causeChange(scenario);
+    const expectedEvent = await triggerChangeEvent(scenario);
     expect(await client.waitForEvent('changed')).toEqual(expectedEvent);
   });
 });
@@ -83,7 +79,7 @@ describe('delivery', () => {
         scenario[role].token,
       );
 
-      const expectedEvent = await causeChange(scenario);
+      const expectedEvent = await triggerChangeEvent(scenario);
 
       expect(await client.waitForEvent('changed')).toEqual(expectedEvent);
     },
@@ -96,7 +92,7 @@ describe('delivery', () => {
     const { body } = await scenario.recordVerdict(rollCallId);
 
     await expect
-      .poll(() => client.getPayloads('changed'), POLL_OPTIONS)
+      .poll(() => client.getPayloads('changed'))
       .toEqual(
         expect.arrayContaining([
           { resource: 'rollCall', id: rollCallId },
@@ -130,9 +126,9 @@ describe('delivery', () => {
         otherScenario.driver.token,
       );
 
-      await causeChange(otherScenario);
+      await triggerChangeEvent(otherScenario);
       await otherClient.waitForEvent('changed');
-      const expectedEvent = await causeChange(scenario);
+      const expectedEvent = await triggerChangeEvent(scenario);
 
       expect(await client.waitForEvent('changed')).toEqual(expectedEvent);
     },

@@ -5,7 +5,6 @@ import {
   connectEventsSocket,
   connectVideoSocket,
   OFFER,
-  POLL_OPTIONS,
 } from '../../test/socketClient.js';
 import {
   createTestServer,
@@ -30,12 +29,10 @@ async function getListenerProcessIds() {
 
 async function waitForListeners(excludedProcessIds: number[] = []) {
   await expect
-    .poll(
-      async () =>
-        (await getListenerProcessIds()).filter(
-          id => !excludedProcessIds.includes(id),
-        ),
-      POLL_OPTIONS,
+    .poll(async () =>
+      (await getListenerProcessIds()).filter(
+        id => !excludedProcessIds.includes(id),
+      ),
     )
     .toHaveLength(LISTENER_COUNT);
 }
@@ -196,8 +193,6 @@ describe('close', () => {
 
     await closingServer.close();
 
-    await expect
-      .poll(getListenerProcessIds, POLL_OPTIONS)
-      .toHaveLength(LISTENER_COUNT);
+    await expect.poll(getListenerProcessIds).toHaveLength(LISTENER_COUNT);
   });
 });

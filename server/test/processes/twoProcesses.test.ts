@@ -16,8 +16,6 @@ import { startVideoCall } from '../videoCall.js';
 import { startBarrierSmtpServer } from './barrierSmtpServer.js';
 import { startServerProcess } from './serverProcess.js';
 
-const POLL_OPTIONS = { timeout: 20_000 };
-
 /** Runs no jobs. Its clock dates the records that the two processes then find. */
 const app = await createTestApp();
 const { runCommand } = await createAdminCli(app);
@@ -31,7 +29,7 @@ function createScenarioAt(time: Date, url = app.url) {
 const expiredScenario = await createScenarioAt(addDays(new Date(), -400));
 const expiredRollCall = await expiredScenario.createDecidedRollCall();
 
-const { smtpUrl, recipients } = await startBarrierSmtpServer(2);
+const { smtpUrl, mails } = await startBarrierSmtpServer(2);
 const environment = { ...app.environment, SMTP_URL: smtpUrl };
 const [driverServer, officerServer, browser] = await Promise.all([
   startServerProcess(environment, { registerCleanup: afterAll }),
@@ -83,9 +81,8 @@ it("closes a deactivated driver's sockets on both processes", async () => {
 
 describe('jobs on both processes', () => {
   const pollRollCallRows = (id: string) =>
-    expect.poll(
-      () => app.database.select().from(rollCalls).where(eq(rollCalls.id, id)),
-      POLL_OPTIONS,
+    expect.poll(() =>
+      app.database.select().from(rollCalls).where(eq(rollCalls.id, id)),
     );
 
   it('purge an expired roll call', async () => {
@@ -104,10 +101,8 @@ describe('jobs on both processes', () => {
     await pollRollCallRows(id).toMatchObject([
       { cancelReason: 'queue_timeout' },
     ]);
-    await expect
-      .poll(() => app.database.$count(mailOutbox), POLL_OPTIONS)
-      .toBe(0);
-    expect(recipients.toSorted()).toEqual(
+    await expect.poll(() => app.database.$count(mailOutbox)).toBe(0);
+    expect(mails.flatMap(mail => mail.recipients).toSorted()).toEqual(
       [scenario.manager.email, secondManager.email].toSorted(),
     );
   });

@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { afterAll, expect, it } from 'vitest';
-import { POLL_OPTIONS } from '../socketClient.js';
 import { createTestServer } from '../testServer.js';
 import { launchVideoBrowser } from '../videoBrowser.js';
 import { createVideoCall } from '../videoCall.js';
@@ -30,9 +29,8 @@ async function openConsole() {
   await page.goto(consoleOrigin);
 
   const pollVideoFrame = (expression: string) =>
-    expect.poll(() => page.frame('video')?.evaluate(expression), POLL_OPTIONS);
-  const pollMessages = () =>
-    expect.poll(() => page.evaluate('messages'), POLL_OPTIONS);
+    expect.poll(() => page.frame('video')?.evaluate(expression));
+  const pollMessages = () => expect.poll(() => page.evaluate('messages'));
 
   async function joinCall() {
     const call = await createVideoCall(server);

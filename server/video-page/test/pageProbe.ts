@@ -10,8 +10,13 @@ type StatsEntry = RTCInboundRtpStreamStats &
     candidateType?: string;
   };
 
-/** Small frames keep software encoding fast on a machine with few cores. */
+/** Small frames and unprocessed audio keep a call cheap on a machine with few cores. */
 const FRAME_SIZE = { width: 160, height: 120 };
+const UNPROCESSED_AUDIO = {
+  echoCancellation: false,
+  noiseSuppression: false,
+  autoGainControl: false,
+};
 
 const messages: object[] = [];
 const connections: RTCPeerConnection[] = [];
@@ -45,7 +50,7 @@ function instrumentCapture({ busyCaptureCount = 0 }: ProbeOptions): void {
       throw new DOMException('Device in use', 'NotReadableError');
     const video = constraints?.video as MediaTrackConstraints;
     const stream = await getUserMedia({
-      ...constraints,
+      audio: Boolean(constraints?.audio) && UNPROCESSED_AUDIO,
       video: { ...video, ...FRAME_SIZE },
     });
     tracks.push(...stream.getTracks());

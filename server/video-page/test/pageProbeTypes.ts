@@ -7,7 +7,7 @@ export interface ProbeOptions {
   requiresGesture?: boolean;
 }
 
-export interface TrackState {
+interface TrackState {
   kind: string;
   enabled: boolean;
 }

@@ -17,12 +17,6 @@ async function openRequest(kind = 'other', status = 'accepted') {
   return { kind: 'out_of_hours', requestId: id };
 }
 
-async function queueEntries(entries: object) {
-  return scenario.queueRollCall(
-    (await scenario.createDraftWithPhoto(entries)).id,
-  );
-}
-
 it.each([
   [-1, 409],
   [0, 200],
@@ -35,7 +29,7 @@ it.each([
 
     app.clock.advanceMilliseconds(offsetMs);
 
-    expect(await queueEntries(entries)).toMatchObject({ status });
+    expect(await scenario.sendRollCall(entries)).toMatchObject({ status });
   },
 );
 
@@ -47,28 +41,31 @@ it('requires a request for an out_of_hours roll call', async () => {
 
 it('refuses a declined request', async () => {
   expect(
-    (await queueEntries(await openRequest('other', 'declined'))).body.code,
+    (await scenario.sendRollCall(await openRequest('other', 'declined'))).body
+      .code,
   ).toBe('request_not_open');
 });
 
 it('refuses a request of another kind', async () => {
-  expect((await queueEntries(await openRequest('departure'))).body.code).toBe(
-    'request_not_open',
-  );
+  expect(
+    (await scenario.sendRollCall(await openRequest('departure'))).body.code,
+  ).toBe('request_not_open');
 });
 
 it('stays open after a redo', async () => {
   const entries = await openRequest();
   await scenario.createDecidedRollCall(entries, { verdict: 'redo' });
 
-  expect(await queueEntries(entries)).toMatchObject({ status: 200 });
+  expect(await scenario.sendRollCall(entries)).toMatchObject({ status: 200 });
 });
 
 it('closes after an approval', async () => {
   const entries = await openRequest();
   await scenario.createDecidedRollCall(entries);
 
-  expect((await queueEntries(entries)).body.code).toBe('request_not_open');
+  expect((await scenario.sendRollCall(entries)).body.code).toBe(
+    'request_not_open',
+  );
 });
 
 it('starts no trip for kind=other', async () => {

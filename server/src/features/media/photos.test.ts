@@ -7,14 +7,10 @@ import { createTestApp } from '../../../test/testApp.js';
 
 const app = await createTestApp();
 let scenario: Scenario;
-
-beforeEach(async () => {
-  scenario = await createScenario(app);
-});
-
 let rollCallId: string;
 
 beforeEach(async () => {
+  scenario = await createScenario(app);
   rollCallId = (await scenario.saveDraft()).body.id;
 });
 

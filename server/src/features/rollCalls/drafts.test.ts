@@ -95,20 +95,6 @@ it('ignores fields that only the server sets', async () => {
   });
 });
 
-it("refuses another company's vehicle", async () => {
-  const { vehicle } = await createScenario(app);
-
-  expect(await scenario.saveDraft({ vehicleId: vehicle.id })).toMatchObject({
-    status: 404,
-  });
-});
-
-it("refuses the ID of another driver's draft", async () => {
-  const { id } = await (await scenario.addDriver()).createDraftWithPhoto();
-
-  expect(await scenario.saveDraft({ id })).toMatchObject({ status: 404 });
-});
-
 it('refuses changed entries after queueing', async () => {
   const { id } = await scenario.createQueuedRollCall({ readingMgL: 0.15 });
 

@@ -11,12 +11,6 @@ beforeEach(async () => {
   scenario = await createScenario(app);
 });
 
-async function queueEntries(entries: object) {
-  return scenario.queueRollCall(
-    (await scenario.createDraftWithPhoto(entries)).id,
-  );
-}
-
 function updateVehicle(values: { active?: boolean; plateNumber?: string }) {
   return app.database
     .update(vehicles)
@@ -44,7 +38,7 @@ describe('queueing', () => {
 
   it('requires a reading', async () => {
     expect(
-      (await queueEntries({ readingMgL: null })).body.fieldErrors,
+      (await scenario.sendRollCall({ readingMgL: null })).body.fieldErrors,
     ).toHaveProperty('readingMgL');
   });
 
@@ -61,7 +55,7 @@ describe('queueing', () => {
   it('refuses a second roll call while one is in session', async () => {
     await scenario.createJoinedRollCall();
 
-    expect(await queueEntries({})).toMatchObject({
+    expect(await scenario.sendRollCall()).toMatchObject({
       status: 409,
       body: { code: 'roll_call_already_active' },
     });
@@ -81,7 +75,7 @@ describe('queueing', () => {
   it('refuses an expected return equal to an edited departure', async () => {
     const instant = app.clock.getInstant(60);
 
-    const response = await queueEntries({
+    const response = await scenario.sendRollCall({
       departedAt: instant,
       expectedReturnAt: instant,
     });
@@ -94,7 +88,7 @@ describe('queueing', () => {
   it('refuses a departure with an inactive vehicle', async () => {
     await updateVehicle({ active: false });
 
-    expect((await queueEntries({})).body.fieldErrors).toHaveProperty(
+    expect((await scenario.sendRollCall()).body.fieldErrors).toHaveProperty(
       'vehicleId',
     );
   });
@@ -103,11 +97,13 @@ describe('queueing', () => {
     const returnEntries = await scenario.startTrip();
     await updateVehicle({ active: false });
 
-    expect(await queueEntries(returnEntries)).toMatchObject({ status: 200 });
+    expect(await scenario.sendRollCall(returnEntries)).toMatchObject({
+      status: 200,
+    });
   });
 
   it('refuses an end odometer below the start odometer', async () => {
-    const response = await queueEntries({
+    const response = await scenario.sendRollCall({
       ...(await scenario.startTrip()),
       endOdometerKm: 11_999.9,
     });
@@ -118,7 +114,7 @@ describe('queueing', () => {
   });
 
   it('accepts a distance of zero', async () => {
-    const response = await queueEntries({
+    const response = await scenario.sendRollCall({
       ...(await scenario.startTrip()),
       endOdometerKm: 12_000,
     });
@@ -130,7 +126,7 @@ describe('queueing', () => {
     ['before the departure', -1],
     ['in the future', 1],
   ])('refuses a return time %s', async (_description, offsetMinutes) => {
-    const response = await queueEntries({
+    const response = await scenario.sendRollCall({
       ...(await scenario.startTrip()),
       returnedAt: app.clock.getInstant(offsetMinutes),
     });
@@ -155,14 +151,14 @@ describe('queueing', () => {
 });
 
 describe('queue order', () => {
-  async function queueBehindColleague() {
+  async function queueAfterOtherDriver() {
     const first = await (await scenario.addDriver()).createQueuedRollCall();
     app.clock.advanceMinutes(1);
     return { first, second: await scenario.createQueuedRollCall() };
   }
 
   it('lists the oldest roll call first', async () => {
-    const { first, second } = await queueBehindColleague();
+    const { first, second } = await queueAfterOtherDriver();
 
     expect(
       (await scenario.officer.api.get('/officer/queue')).body,
@@ -177,11 +173,11 @@ describe('queue order', () => {
   it("counts only the company's roll calls in queuePosition", async () => {
     await (await createScenario(app)).createQueuedRollCall();
 
-    expect((await queueBehindColleague()).second.queuePosition).toBe(2);
+    expect((await queueAfterOtherDriver()).second.queuePosition).toBe(2);
   });
 
   it('does not count a timed-out roll call in queuePosition', async () => {
-    const { second } = await queueBehindColleague();
+    const { second } = await queueAfterOtherDriver();
 
     app.clock.advanceMinutes(9);
 

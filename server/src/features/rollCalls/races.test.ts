@@ -30,9 +30,7 @@ async function raceRequests(
   await runDriverTransaction(app, scenario.driver.id, async () => {
     for (const sendRequest of requests) {
       responses.push(sendRequest());
-      await expect
-        .poll(countLockWaiters, { interval: 10, timeout: 10_000 })
-        .toBe(responses.length);
+      await expect.poll(countLockWaiters).toBe(responses.length);
     }
     beforeRelease?.();
   });

@@ -5,14 +5,10 @@ import type { OfficerTrip } from './tripSchemas.js';
 
 const app = await createTestApp();
 let scenario: Scenario;
-
-beforeEach(async () => {
-  scenario = await createScenario(app);
-});
-
 let returnEntries: Awaited<ReturnType<Scenario['startTrip']>>;
 
 beforeEach(async () => {
+  scenario = await createScenario(app);
   returnEntries = await scenario.startTrip({ startOdometerKm: 120_000 });
 });
 

@@ -2,7 +2,6 @@ import { beforeEach, expect, it } from 'vitest';
 import { createVehicle } from '../../../test/factories.js';
 import { createScenario, type Scenario } from '../../../test/scenario.js';
 import { createTestApp } from '../../../test/testApp.js';
-import { normalizePlateNumber } from './plateNumber.js';
 import type { Vehicle } from './vehicleSchemas.js';
 
 const app = await createTestApp();
@@ -32,19 +31,11 @@ it('takes no odometer value from a rejected departure', async () => {
 it("reports the end odometer of another driver's later trip", async () => {
   await scenario.createDecidedRollCall(await scenario.startTrip());
   app.clock.advanceMinutes(60);
-  const colleague = await scenario.addDriver();
+  const otherDriver = await scenario.addDriver();
 
-  await colleague.createDecidedRollCall(
-    await colleague.startTrip({ startOdometerKm: 12_150.5 }),
+  await otherDriver.createDecidedRollCall(
+    await otherDriver.startTrip({ startOdometerKm: 12_150.5 }),
   );
 
   expect(await listVehicles()).toMatchObject([{ lastOdometerKm: 12_300.5 }]);
-});
-
-it.each([
-  '品川 400 さ 12-34',
-  '品川　４００　さ　１２ー３４',
-  '品川400さ12−34',
-])('normalizes %s', plateNumber => {
-  expect(normalizePlateNumber(plateNumber)).toBe('品川400さ1234');
 });

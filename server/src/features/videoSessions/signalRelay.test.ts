@@ -62,17 +62,17 @@ describe('signals', () => {
   );
 
   it.each([
-    { problem: 'is null', signal: null },
-    { problem: 'belongs to the other role', signal: ANSWER },
+    { description: 'is null', signal: null },
+    { description: 'belongs to the other role', signal: ANSWER },
     {
-      problem: 'has no negotiationId',
+      description: 'has no negotiationId',
       signal: { ...OFFER, negotiationId: undefined },
     },
     {
-      problem: 'has an oversized sdp',
+      description: 'has an oversized sdp',
       signal: { ...OFFER, sdp: 'a'.repeat(32_001) },
     },
-  ])('refuses a signal that $problem', async ({ signal }) => {
+  ])('refuses a signal that $description', async ({ signal }) => {
     const { driver } = await connectBothRoles();
 
     expect(await driver.sendSignal(signal)).toBe('invalid');
