@@ -1,4 +1,8 @@
-import { defineConfig, type Project } from '@playwright/test';
+import {
+  defineConfig,
+  type PlaywrightTestOptions,
+  type Project,
+} from '@playwright/test';
 import baseConfig from '../playwright.config';
 import type { ScreenshotOptions } from './fixtures';
 
@@ -7,7 +11,9 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
 ];
 
-function createProjects(language: string): Project<ScreenshotOptions>[] {
+function createProjects(
+  language: string,
+): Project<ScreenshotOptions & PlaywrightTestOptions>[] {
   const sizeProjects = (['light', 'dark'] as const).flatMap(colorScheme =>
     VIEWPORTS.map(viewport => ({
       name: `${language}-${colorScheme}-${viewport.width}`,

@@ -196,6 +196,15 @@ describe('a roll call in session', () => {
     expect(phone.loadedUrls).toHaveLength(5);
   });
 
+  it('can be rejoined after another phone has taken the video over', async () => {
+    await postFromVideoPage({ type: 'state', state: 'ended' });
+    await advanceSeconds(8);
+
+    await pressButton('Try again');
+
+    expect(phone.loadedUrls).toHaveLength(2);
+  });
+
   it('stays muted after a reload', async () => {
     await connectVideo();
     await pressButton('Mute');

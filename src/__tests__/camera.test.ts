@@ -109,6 +109,17 @@ describe('a photo', () => {
 
     expect(getButton('Take photo')).toBeEnabled();
   });
+
+  it('needs a new reading when it replaces one over 30 minutes old', async () => {
+    await resumeDraft({
+      step: 'detector',
+      photo: buildDraftPhoto({ capturedAt: toInstant('07:59') }),
+    });
+
+    await pressButton('Retake');
+
+    expect(screen.getByLabelText('Detector reading')).toHaveDisplayValue('');
+  });
 });
 
 describe('a full disk', () => {

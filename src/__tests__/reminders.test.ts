@@ -151,3 +151,13 @@ describe('the notification permission', () => {
     expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen();
   });
 });
+
+it("links to Android's alarm setting while reminders may be late", async () => {
+  phone.canScheduleExactAlarms = false;
+  await launchSignedIn();
+  await selectTab('Settings');
+
+  await pressButton('Open Settings');
+
+  expect(phone.isAlarmSettingsOpen).toBe(true);
+});

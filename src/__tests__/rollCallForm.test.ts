@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { launchSignedIn, restartApp } from '../testing/appLifecycle';
 import {
@@ -98,6 +99,33 @@ it('resumes a draft at the field whose time is no longer valid', async () => {
   expect(
     screen.getByText('Choose a time later than your departure.'),
   ).toBeOnTheScreen();
+});
+
+it('offers the vehicles in a sheet while VoiceOver is on', async () => {
+  await openNewDeparture();
+  jest
+    .mocked(AccessibilityInfo.isScreenReaderEnabled)
+    .mockResolvedValueOnce(true);
+
+  await pressButton(/^Vehicle/);
+
+  expect(
+    screen.getByRole('radio', { name: buildVehicle().plateNumber }),
+  ).toBeOnTheScreen();
+});
+
+it('keeps a typed note when the text size changes', async () => {
+  await openNewDeparture();
+  await enterText(NOTE_LABEL, 'Flat tire');
+
+  await act(async () =>
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1.5 } }),
+  );
+
+  expect(screen.getByLabelText(NOTE_LABEL)).toHaveProp(
+    'defaultValue',
+    'Flat tire',
+  );
 });
 
 it('offers no eleventh waypoint', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { launchApp, launchSignedIn, restartApp } from '../testing/appLifecycle';
 import { advanceSeconds } from '../testing/clock';
@@ -107,4 +107,17 @@ describe('trip defaults', () => {
     );
     expect(getButton('Add')).toBeEnabled();
   });
+});
+
+it('opens a sheet while the previous one is still closing', async () => {
+  await launchSignedIn();
+  await selectTab('Settings');
+  await pressButton(/^Language/);
+
+  await fireEventAsync.press(screen.getByRole('radio', { name: 'English' }));
+  await fireEventAsync.press(
+    screen.getByRole('button', { name: /^Appearance/ }),
+  );
+
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ import { CURSOR_PAGINATION, flattenPages, type Page } from './pagination';
 import { MEMORY_ONLY } from './queryClient';
 import { QUERY_KEYS } from './queryKeys';
 
-const RECENT_ROLL_CALL_COUNT = 3;
+const RECENT_ROLL_CALL_COUNT = 2;
 
 interface ListParameters {
   to?: string | null;

@@ -111,11 +111,7 @@ export interface GalleryAdapter {
 }
 
 export type HapticEffect =
-  | 'selection'
-  | 'impact'
-  | 'success'
-  | 'warning'
-  | 'error';
+  'selection' | 'impact' | 'success' | 'warning' | 'error';
 
 export interface HapticsAdapter {
   playEffect(effect: HapticEffect): void;
@@ -176,6 +172,9 @@ export interface PermissionsAdapter {
   /** Android holds one result listener, so callers must not run two requests concurrently. */
   requestPermission(name: PermissionName): Promise<PermissionStatus>;
   openSettings(): Promise<void>;
+  /** False while Android may deliver a scheduled notification late. */
+  canScheduleExactAlarms(): Promise<boolean>;
+  openAlarmSettings(): Promise<void>;
 }
 
 export interface PhotoDownload {

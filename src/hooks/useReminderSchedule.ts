@@ -5,6 +5,7 @@ import { useDevice } from '../device/DeviceContext';
 import { planReminders } from '../domain/reminders';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { notificationPromptShown } from '../store/preferencesSlice';
+import { useCanScheduleExactAlarms } from './useCanScheduleExactAlarms';
 import { useDuty } from './useDuty';
 import { useFormatters } from './useFormatters';
 import { NOTIFICATION_PERMISSIONS, usePermissions } from './usePermissions';
@@ -15,6 +16,7 @@ export function useReminderSchedule(): void {
   const { formatTime } = useFormatters();
   const { notifications } = useDevice();
   const dispatch = useAppDispatch();
+  const canScheduleExactAlarms = useCanScheduleExactAlarms();
   const { duty } = useDuty();
   const { areRemindersEnabled, hasPromptedForNotifications } = useAppSelector(
     state => state.preferences,
@@ -25,7 +27,13 @@ export function useReminderSchedule(): void {
 
   const reminders = duty && areRemindersEnabled ? planReminders(duty) : [];
   const scheduleKey =
-    duty && JSON.stringify([reminders, i18n.language, permissionState]);
+    duty &&
+    JSON.stringify([
+      reminders,
+      i18n.language,
+      permissionState,
+      canScheduleExactAlarms,
+    ]);
   const shouldPrompt =
     reminders.length > 0 &&
     permissionState === 'undetermined' &&

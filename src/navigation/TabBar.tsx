@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
@@ -33,7 +33,8 @@ function Tab({ label, isSelected, onPress, children }: TabProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
-      role="tab"
+      // iOS has no trait for a tab, so VoiceOver would not announce it as a control.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}

@@ -60,6 +60,10 @@ const permissions: PermissionsAdapter = {
   async openSettings() {
     phone.isSettingsOpen = true;
   },
+  canScheduleExactAlarms: async () => phone.canScheduleExactAlarms,
+  async openAlarmSettings() {
+    phone.isAlarmSettingsOpen = true;
+  },
 };
 
 const notifications: NotificationsAdapter = {

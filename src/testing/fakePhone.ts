@@ -31,6 +31,8 @@ function createPhoneState() {
     promptResult: 'granted' as PermissionStatus,
     promptedPermissions: [] as PermissionName[],
     isSettingsOpen: false,
+    canScheduleExactAlarms: true,
+    isAlarmSettingsOpen: false,
 
     scheduledNotifications: [] as ScheduledNotification[],
     launchNotificationId: null as string | null,

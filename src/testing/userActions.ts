@@ -35,7 +35,8 @@ export function pressButton(name: Name): Promise<void> {
 }
 
 export function selectTab(name: Name): Promise<void> {
-  return pressElement(screen.getByRole('tab', { name }));
+  const tabBar = screen.root.findByProps({ role: 'tablist' });
+  return pressElement(within(tabBar).getByLabelText(name));
 }
 
 export function selectOption(name: Name): Promise<void> {

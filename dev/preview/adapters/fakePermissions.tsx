@@ -64,6 +64,9 @@ export function createFakePermissions(): PermissionsAdapter {
       }
       return deviceSettingsStore.getState()[name];
     },
+    // As on iOS, which has no alarm setting.
+    canScheduleExactAlarms: async () => true,
+    async openAlarmSettings() {},
     async openSettings() {
       moveAppToBackground();
       await showSystemDialog(

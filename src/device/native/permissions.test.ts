@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+  canScheduleExactAlarms,
   check,
   checkNotifications,
   request,
@@ -47,3 +48,16 @@ it('requests notifications with sound', async () => {
 
   expect(requestNotifications).toHaveBeenCalledWith(['alert', 'sound']);
 });
+
+it.each([
+  ['android', false],
+  ['ios', true],
+])(
+  'on %s reports exact alarms as %s when the library reports no access',
+  async (platform, expectedResult) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    jest.mocked(canScheduleExactAlarms).mockResolvedValue(false);
+
+    expect(await permissions.canScheduleExactAlarms()).toBe(expectedResult);
+  },
+);

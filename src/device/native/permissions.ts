@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import {
   PERMISSIONS,
+  canScheduleExactAlarms,
   check,
   checkNotifications,
   openSettings,
@@ -58,4 +59,7 @@ export const permissions: PermissionsAdapter = {
   checkPermission,
   requestPermission,
   openSettings: () => openSettings('application'),
+  canScheduleExactAlarms: async () =>
+    Platform.OS !== 'android' || canScheduleExactAlarms(),
+  openAlarmSettings: () => openSettings('alarms'),
 };

@@ -9,6 +9,8 @@ import Animated, {
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Touchable } from '../../../components/Touchable';
+import { useDevice } from '../../../device/DeviceContext';
+import { useCanScheduleExactAlarms } from '../../../hooks/useCanScheduleExactAlarms';
 import {
   NOTIFICATION_PERMISSIONS,
   usePermissions,
@@ -55,6 +57,8 @@ export function RemindersRow(): ReactElement {
   const { areRemindersEnabled, hasPromptedForNotifications } = useAppSelector(
     state => state.preferences,
   );
+  const device = useDevice();
+  const canScheduleExactAlarms = useCanScheduleExactAlarms();
   const permission = usePermissions(NOTIFICATION_PERMISSIONS);
   const isRefused =
     permission.state === 'denied' ||
@@ -91,6 +95,19 @@ export function RemindersRow(): ReactElement {
             action={{
               label: t('permissions.openSettings'),
               onPress: permission.resolveDenial,
+            }}
+          />
+        </View>
+      )}
+      {areRemindersEnabled && !isRefused && !canScheduleExactAlarms && (
+        <View style={styles.notice}>
+          <Notice
+            icon="alarm-off"
+            tone="warning"
+            message={t('permissions.alarmsMessage')}
+            action={{
+              label: t('permissions.openSettings'),
+              onPress: device.permissions.openAlarmSettings,
             }}
           />
         </View>
