@@ -11,7 +11,10 @@ import {
   findChromiumPath,
   LOOPBACK_WEBRTC_ARGUMENTS,
 } from './chromium.js';
+import type { RegisterCleanup } from './processes/childProcess.js';
 
+/** Longer than the default, because each probe is two round trips to the browser. */
+const PROBE_INTERVAL_MS = 100;
 /** More frames than a jitter buffer holds on loopback. */
 const EXPECTED_NEW_FRAME_COUNT = 4;
 
@@ -19,9 +22,10 @@ interface VideoPageOptions extends ProbeOptions {
   permissions?: string[];
   /** Fragment parameters other than the token. */
   parameters?: Record<string, string>;
+  registerCleanup?: RegisterCleanup;
 }
 
-class VideoPage {
+export class VideoPage {
   constructor(readonly page: Page) {}
 
   /** The callback runs in the browser, so it cannot refer to the test's variables. */
@@ -34,7 +38,9 @@ class VideoPage {
   }
 
   pollProbe<Result>(callback: (probe: PageProbe) => Result | Promise<Result>) {
-    return expect.poll(() => this.runProbe(callback));
+    return expect.poll(() => this.runProbe(callback), {
+      interval: PROBE_INTERVAL_MS,
+    });
   }
 
   getConnectionStats() {
@@ -95,15 +101,16 @@ export async function launchVideoBrowser() {
   });
   afterAll(() => browser.close());
 
-  /** Opens a blank page that closes after the test. */
+  /** Opens a blank page that by default closes after the test. */
   async function openPage({
     permissions = ['camera', 'microphone'],
+    registerCleanup = onTestFinished,
     ...probeOptions
   }: VideoPageOptions = {}) {
     if (permissions.length === 0) await context.clearPermissions();
     await context.grantPermissions(permissions);
     const page = await context.newPage();
-    onTestFinished(() => page.close());
+    registerCleanup(() => page.close());
     await page.addInitScript(
       `${probeScript}probeModule.installProbe(${JSON.stringify(probeOptions)});`,
     );

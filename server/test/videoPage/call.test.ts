@@ -1,68 +1,62 @@
-import { describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { createCleanupStack } from '../cleanupStack.js';
 import { createTestServer } from '../testServer.js';
 import {
   expectVideoInBothDirections,
   launchVideoBrowser,
+  type VideoPage,
 } from '../videoBrowser.js';
 import { createVideoCall } from '../videoCall.js';
 
 const server = await createTestServer();
 const browser = await launchVideoBrowser();
 
-async function connectCall() {
-  const call = await createVideoCall(server);
-  return { ...call, ...(await browser.connectVideoCall(server.url, call)) };
-}
-
-it('caps the bitrates', async () => {
-  const { driver } = await connectCall();
-
-  const { maxBitrates } = await driver.getConnectionStats();
-
-  expect(maxBitrates).toEqual({ audio: 32_000, video: 450_000 });
-});
-
-describe.each([
-  { role: 'driver', peerRole: 'officer' },
-  { role: 'officer', peerRole: 'driver' },
-] as const)('the $role page', ({ role, peerRole }) => {
-  it('connects when it joins first', async () => {
+it.each([
+  ['driver', 'officer'],
+  ['officer', 'driver'],
+] as const)(
+  'connects when the %s joins before the %s',
+  async (firstRole, secondRole) => {
     const call = await createVideoCall(server);
     const firstPage = await browser.openVideoPage(
       server.url,
-      call[`${role}Token`],
+      call[`${firstRole}Token`],
     );
     await firstPage.page.locator('#self-video.has-frame').waitFor();
 
     const secondPage = await browser.openVideoPage(
       server.url,
-      call[`${peerRole}Token`],
+      call[`${secondRole}Token`],
     );
 
     await expectVideoInBothDirections(firstPage, secondPage);
+  },
+);
+
+// The tests share one call, because opening a page is slow. Each leaves the call connected.
+describe('a connected call', () => {
+  const { registerCleanup, runCleanups } = createCleanupStack();
+  let pages: Record<'driver' | 'officer', VideoPage>;
+
+  // Not beforeAll, in which expect.poll is unavailable.
+  beforeEach(async () => {
+    pages ??= await browser.connectVideoCall(
+      server.url,
+      await createVideoCall(server),
+      { registerCleanup },
+    );
   });
 
-  it('rejoins with the same token after a reload', async () => {
-    const call = await connectCall();
+  afterAll(runCleanups);
 
-    await call[role].page.reload();
-
-    await call[role].expectRemoteVideo();
-    await call[peerRole].expectRemoteVideo();
-  });
-});
-
-describe('recovery', () => {
-  async function expectIceRestart(
-    { driver, officer }: Awaited<ReturnType<typeof connectCall>>,
-    interrupt: () => Promise<void>,
-  ) {
+  async function expectIceRestart(interruptCall: () => Promise<void>) {
+    const { driver, officer } = pages;
     const { localUsernameFragment } = await driver.getConnectionStats();
     const connectionCount = await driver.runProbe(probe =>
       probe.getConnectionCount(),
     );
 
-    await interrupt();
+    await interruptCall();
 
     await driver
       .pollProbe(
@@ -75,28 +69,41 @@ describe('recovery', () => {
     );
   }
 
-  it('restarts ICE after a dropped socket', async () => {
-    const call = await connectCall();
+  it('caps the bitrates', async () => {
+    const { maxBitrates } = await pages.driver.getConnectionStats();
 
-    await expectIceRestart(call, () =>
-      call.driver.runProbe(probe => probe.closeSockets()),
+    expect(maxBitrates).toEqual({ audio: 32_000, video: 450_000 });
+  });
+
+  it('restarts ICE after a dropped socket', async () => {
+    await expectIceRestart(() =>
+      pages.driver.runProbe(probe => probe.closeSockets()),
     );
   });
 
   it('restarts ICE after a network change', async () => {
-    const call = await connectCall();
-
-    await expectIceRestart(call, () =>
-      call.officer.runProbe(probe => probe.dispatchWindowEvent('online')),
+    await expectIceRestart(() =>
+      pages.officer.runProbe(probe => probe.dispatchWindowEvent('online')),
     );
   });
 
   it('sends video again after the camera track ends', async () => {
-    const { driver, officer } = await connectCall();
+    await pages.driver.runProbe(probe => probe.endVideoTrack());
 
-    await driver.runProbe(probe => probe.endVideoTrack());
-
-    await driver.pollProbe(probe => probe.getFacingModes()).toHaveLength(2);
-    await expectVideoInBothDirections(driver, officer);
+    await pages.driver
+      .pollProbe(probe => probe.getLiveTracks())
+      .toHaveLength(2);
+    await expectVideoInBothDirections(pages.driver, pages.officer);
   });
+
+  it.each(['driver', 'officer'] as const)(
+    'resumes after a reload of the %s page',
+    async role => {
+      await pages[role].page.reload();
+
+      // Until the reloaded page connects, the other page still reports its previous connection.
+      await pages[role].expectRemoteVideo();
+      await expectVideoInBothDirections(pages.driver, pages.officer);
+    },
+  );
 });
