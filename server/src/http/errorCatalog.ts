@@ -56,6 +56,11 @@ export const ERROR_CATALOG = {
     en: 'Another officer must take your own roll call.',
     ja: 'ご自身の点呼は、ほかの点呼担当者が行う必要があります。',
   },
+  own_trip: {
+    status: 403,
+    en: 'Another officer must close or correct your own trip.',
+    ja: 'ご自身の運行の終了や修正は、ほかの点呼担当者が行う必要があります。',
+  },
   company_not_found: {
     status: 404,
     en: 'Company code not found.',

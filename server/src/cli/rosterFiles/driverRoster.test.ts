@@ -23,6 +23,18 @@ it.each([
   expect(parseDriverRoster(bytes)).toEqual(EXPECTED_ENTRIES);
 });
 
+it.each(['凜', 'ｻﾄｳｹﾝﾀ'])(
+  'reads the Shift_JIS name %s, whose bytes are also valid EUC-JP',
+  name => {
+    const text = `name,email\n${name},rin@example.com`;
+    const bytes = Buffer.from(
+      Encoding.convert(Buffer.from(text), 'SJIS', 'UTF8'),
+    );
+
+    expect(parseDriverRoster(bytes)).toMatchObject([{ label: name }]);
+  },
+);
+
 it.each([
   ['title rows', `運転者名簿,\n\n4月1日現在,\n${CSV}`],
   [

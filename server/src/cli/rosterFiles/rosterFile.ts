@@ -7,6 +7,9 @@ import { RosterError } from './rosterError.js';
 
 const ZERO_WIDTH_SPACE_PATTERN = /[\u200B\uFEFF]/g;
 
+// Some Shift_JIS text is also valid EUC-JP, which the library prefers. Excel saves Shift_JIS.
+Encoding.orders.splice(Encoding.orders.indexOf('EUCJP'), 0, 'SJIS');
+
 export interface Row {
   /** The 1-based line of the file on which the row starts. */
   lineNumber: number;

@@ -39,6 +39,8 @@ it.each(['合計 1台', '以上', '※リース車を含む', '車両番号'])(
 it.each([
   ['Dec-34', 'converted the number to a date'],
   ['11月22日', 'converted the number to a date'],
+  ['【本社】', 'a heading or a note'],
+  ['作成：総務部', 'a heading or a note'],
   ['－', 'not a placeholder'],
   ['横浜500あ5678', 'Line 2 already lists it'],
 ])('refuses the value %s', (value, expectedMessage) => {

@@ -11,10 +11,18 @@ import {
 const SPREADSHEET_DATE_PATTERN =
   /^(?:\d+月\d+日|\d{4}\/\d+\/\d+|(?:\d+-)?(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(?:-\d+)?)$/;
 
-const plateNumberSchema = nameSchema.refine(
-  plateNumber => !SPREADSHEET_DATE_PATTERN.test(plateNumber),
-  'The spreadsheet converted the number to a date. Format the cell as text and retype it.',
-);
+/** Matches rows such as 【本社】, ■東京営業所 and 作成：総務部. */
+const HEADING_OR_NOTE_PATTERN = /^[【＜<［[].*[】＞>］\]]$|^[■□◆◇●▼]|[:：]/;
+
+const plateNumberSchema = nameSchema
+  .refine(
+    plateNumber => !SPREADSHEET_DATE_PATTERN.test(plateNumber),
+    'The spreadsheet converted the number to a date. Format the cell as text and retype it.',
+  )
+  .refine(
+    plateNumber => !HEADING_OR_NOTE_PATTERN.test(plateNumber),
+    'This is a heading or a note, not a vehicle. Delete the row, or remove its brackets or colon.',
+  );
 
 const layout: RosterLayout = {
   headerPatterns: {

@@ -1,10 +1,10 @@
-import { and, eq } from 'drizzle-orm';
-import { officers, type RollCallRow } from '../../db/schema.js';
+import type { RollCallRow } from '../../db/schema.js';
 import { AppError } from '../../http/appError.js';
 import { LIMITS } from '../../limits.js';
 import { addDays, addMinutes } from '../../time.js';
 import type { Principal } from '../auth/authSessions.js';
 import type { DriverTransaction } from '../drivers/driverTransaction.js';
+import { assertOfficerIsNotDriver } from '../drivers/officerConflict.js';
 import { applyApproval } from './approval.js';
 import type { Verdict } from './officerRollCallSchemas.js';
 import { assertStatus, updateRollCall } from './rollCallRepository.js';
@@ -21,7 +21,7 @@ export async function joinRollCall(
   }
 
   assertStatus(rollCall, 'queued', 'roll_call_not_queued');
-  await assertOfficerIsNotDriver(transaction, officer);
+  await assertOfficerIsNotDriver(transaction, officer, 'own_roll_call');
   await updateRollCall(transaction, rollCall, {
     status: 'in_session',
     officerId: officer.accountId,
@@ -77,23 +77,6 @@ function assertJoinedBy(rollCall: RollCallRow, officer: Principal): void {
     throw new AppError(
       'roll_call_already_joined',
       `rollCallId=${rollCall.id} was joined by officerId=${rollCall.officerId}`,
-    );
-  }
-}
-
-/** A person on both rosters has the same e-mail address in each. */
-async function assertOfficerIsNotDriver(
-  { database, driver }: DriverTransaction,
-  officer: Principal,
-): Promise<void> {
-  const rowCount = await database.$count(
-    officers,
-    and(eq(officers.id, officer.accountId), eq(officers.email, driver.email)),
-  );
-  if (rowCount > 0) {
-    throw new AppError(
-      'own_roll_call',
-      `officerId=${officer.accountId} and driverId=${driver.id} have the same email`,
     );
   }
 }

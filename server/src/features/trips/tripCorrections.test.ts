@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createOfficer } from '../../../test/factories.js';
 import { createScenario, type Scenario } from '../../../test/scenario.js';
 import { createTestApp } from '../../../test/testApp.js';
 import type { OfficerTrip } from './tripSchemas.js';
@@ -25,6 +26,23 @@ function closeTrip(values = {}) {
     { reason: '代行で帰着', ...values },
   );
 }
+
+it.each([
+  ['corrections', { startOdometerKm: 12_000 }],
+  ['close', {}],
+])("refuses /%s for an officer's own trip", async (action, values) => {
+  const officer = await createOfficer(app, {
+    companyId: scenario.company.id,
+    email: scenario.driver.email,
+  });
+
+  const response = await officer.api.post(
+    `/officer/trips/${returnEntries.tripId}/${action}`,
+    { reason: '入力誤り', ...values },
+  );
+
+  expect(response).toMatchObject({ status: 403, body: { code: 'own_trip' } });
+});
 
 describe('correction', () => {
   it('keeps an audit record', async () => {

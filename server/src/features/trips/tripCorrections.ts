@@ -13,6 +13,7 @@ import { FIELD_MESSAGES } from '../../http/fieldMessages.js';
 import { formatLocalDate } from '../../time.js';
 import type { Principal } from '../auth/authSessions.js';
 import type { DriverTransaction } from '../drivers/driverTransaction.js';
+import { assertOfficerIsNotDriver } from '../drivers/officerConflict.js';
 import {
   endTrip,
   getOnDutyTrip,
@@ -37,6 +38,7 @@ export async function correctTrip(
   officer: Principal,
   { reason, ...values }: NewTripCorrection,
 ): Promise<void> {
+  await assertOfficerIsNotDriver(transaction, officer, 'own_trip');
   const previousTrip = await getTripRow(transaction, tripId);
   if (previousTrip.status === 'planned')
     throw new AppError(
@@ -77,6 +79,7 @@ export async function closeTrip(
   officer: Principal,
   closure: TripClosure,
 ): Promise<void> {
+  await assertOfficerIsNotDriver(transaction, officer, 'own_trip');
   const previousTrip = await getOnDutyTrip(transaction, tripId);
   const entries = {
     returnedAt: closure.returnedAt ?? transaction.now,

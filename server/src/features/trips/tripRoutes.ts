@@ -87,7 +87,7 @@ export const tripRoutes = [
       access: 'officer',
       input: { params: idParamsSchema, body: newTripCorrectionSchema },
       output: officerTripSchema,
-      errors: ['not_on_duty'],
+      errors: ['not_on_duty', 'own_trip'],
     },
     ({ context, principal, params: { id }, body }) =>
       changeCompanyTrip(context, principal, id, transaction =>
@@ -103,7 +103,7 @@ export const tripRoutes = [
       access: 'officer',
       input: { params: idParamsSchema, body: tripClosureSchema },
       output: officerTripSchema,
-      errors: ['not_on_duty'],
+      errors: ['not_on_duty', 'own_trip'],
     },
     ({ context, principal, params: { id }, body }) =>
       changeCompanyTrip(context, principal, id, transaction =>
