@@ -8,6 +8,7 @@ const UNAVAILABLE_MESSAGE_PATTERN =
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
+  if ('syscall' in error && error.syscall === 'connect') return true;
   if ('code' in error) return UNAVAILABLE_CODE_PATTERN.test(String(error.code));
   return (
     UNAVAILABLE_MESSAGE_PATTERN.test(error.message) ||

@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import { createScenario, type Scenario } from '../../test/scenario.js';
 import { createTestApp } from '../../test/testApp.js';
 import { executeOnCluster } from '../../test/testDatabase.js';
+import { isDatabaseUnavailable } from './connectionErrors.js';
+import { createDatabase } from './database.js';
 import { runTransaction } from './transaction.js';
 
 const app = await createTestApp();
@@ -37,6 +39,17 @@ it('fails the health check during an outage', async () => {
     status: 503,
     body: { code: 'database_unavailable' },
   });
+});
+
+it('treats a missing Unix socket as an outage', async () => {
+  const database = createDatabase(
+    `postgres://shirafu@/shirafu?host=${app.mediaDirectory}`,
+  );
+  onTestFinished(() => database.$client.end());
+
+  await expect(database.execute('SELECT 1')).rejects.toSatisfy(
+    isDatabaseUnavailable,
+  );
 });
 
 it('queues a draft on a retry after an outage', async () => {
