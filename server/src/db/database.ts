@@ -36,11 +36,11 @@ export function createDatabase(databaseUrl: string, logger?: Logger): Database {
   return drizzle({ client: pool, casing: 'snake_case' });
 }
 
-/** Builds a prepared query once per Database instead of once per request. */
+/** Builds a prepared query once per pool or connection instead of once per request. */
 export function definePreparedQuery<Query>(
-  prepareQuery: (database: Database) => Query,
-): (database: Database) => Query {
-  const queries = new WeakMap<Database, Query>();
+  prepareQuery: (database: Queryable) => Query,
+): (database: Queryable) => Query {
+  const queries = new WeakMap<Queryable, Query>();
   return database => {
     let query = queries.get(database);
     if (query === undefined) {

@@ -17,7 +17,8 @@ export async function runTransaction<Result>(
     const connection =
       connections.get(client) ?? drizzle({ client, casing: 'snake_case' });
     connections.set(client, connection);
-    return await connection.transaction(callback);
+    // Unlike Drizzle's transaction object, connection is reused, and with it its prepared queries.
+    return await connection.transaction(() => callback(connection));
   } finally {
     client.release();
   }

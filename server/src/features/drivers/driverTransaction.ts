@@ -1,6 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
-import { getOnlyRow, type Queryable } from '../../db/database.js';
+import {
+  definePreparedQuery,
+  getOnlyRow,
+  type Queryable,
+} from '../../db/database.js';
 import {
   companies,
   drivers,
@@ -28,6 +32,16 @@ export interface DriverTransaction {
   recordChange(resource: Change['resource'], id: string): void;
 }
 
+const getDriverLockQuery = definePreparedQuery(database =>
+  database
+    .select({ driver: drivers, company: companies })
+    .from(drivers)
+    .innerJoin(companies, eq(companies.id, drivers.companyId))
+    .where(eq(drivers.id, sql.placeholder('driverId')))
+    .for('no key update', { of: drivers })
+    .prepare('lock_driver'),
+);
+
 /**
  * Runs every write to a driver's roll calls, trips and requests. It locks the driver's row, which
  * serializes phones, officers and jobs across processes, and applies overdue deadlines first.
@@ -40,12 +54,7 @@ export async function runDriverTransaction<Result>(
   const changes: Change[] = [];
   const result = await runTransaction(context.database, async database => {
     const { driver, company } = getOnlyRow(
-      await database
-        .select({ driver: drivers, company: companies })
-        .from(drivers)
-        .innerJoin(companies, eq(companies.id, drivers.companyId))
-        .where(eq(drivers.id, driverId))
-        .for('no key update', { of: drivers }),
+      await getDriverLockQuery(database).execute({ driverId }),
     );
     const transaction: DriverTransaction = {
       database,

@@ -1,6 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
-import { getOnlyRow } from '../../db/database.js';
+import { definePreparedQuery, getOnlyRow } from '../../db/database.js';
 import { rollCalls, type RollCallRow } from '../../db/schema.js';
 import { AppError, getFoundRow } from '../../http/appError.js';
 import type { ErrorCode } from '../../http/errorCatalog.js';
@@ -12,6 +12,19 @@ import {
 } from '../drivers/driverTransaction.js';
 
 export type RollCallValues = Partial<typeof rollCalls.$inferInsert>;
+
+const getRollCallRowQuery = definePreparedQuery(database =>
+  database
+    .select()
+    .from(rollCalls)
+    .where(
+      and(
+        eq(rollCalls.id, sql.placeholder('rollCallId')),
+        eq(rollCalls.driverId, sql.placeholder('driverId')),
+      ),
+    )
+    .prepare('get_roll_call_row'),
+);
 
 export function isActive({ status }: Pick<RollCallRow, 'status'>): boolean {
   return status === 'queued' || status === 'in_session';
@@ -34,12 +47,10 @@ export function selectRollCallRows(
   { database, driver }: DriverTransaction,
   rollCallId: string,
 ): Promise<RollCallRow[]> {
-  return database
-    .select()
-    .from(rollCalls)
-    .where(
-      and(eq(rollCalls.id, rollCallId), eq(rollCalls.driverId, driver.id)),
-    );
+  return getRollCallRowQuery(database).execute({
+    rollCallId,
+    driverId: driver.id,
+  });
 }
 
 export async function getRollCallRow(
