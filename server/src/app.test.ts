@@ -63,6 +63,13 @@ describe('errors', () => {
 });
 
 describe('headers', () => {
+  it('keep a browser from running a response as a document', async () => {
+    expect((await app.api.get('/health')).headers).toMatchObject({
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      'x-content-type-options': 'nosniff',
+    });
+  });
+
   it('forbid caching', async () => {
     expect((await app.api.get('/health')).headers['cache-control']).toBe(
       'no-store',

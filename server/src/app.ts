@@ -6,13 +6,13 @@ import express, {
   type RequestHandler,
   type Response,
 } from 'express';
-import helmet from 'helmet';
 import type { AppContext } from './context.js';
 import { createVideoPageRouter } from './features/videoSessions/videoPageRouter.js';
 import { createAuthenticationMiddleware } from './http/authentication.js';
 import { handleError, handleUnknownRoute } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import type { Route } from './http/route.js';
+import { setSecurityHeaders } from './http/securityHeaders.js';
 import { SERVER_LIMITS } from './limits.js';
 import { routes } from './routes.js';
 
@@ -28,7 +28,7 @@ export function createApp(context: AppContext): Express {
   app.use(createRequestLogger(logger));
   // The video page sets its own security and caching headers.
   app.use('/video', createVideoPageRouter(config));
-  app.use(helmet(), disableCaching);
+  app.use(setSecurityHeaders, disableCaching);
   app.use(
     '/officer',
     cors({
