@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-export const DRIVER_COUNT = 20;
-export const ROLL_CALLS_PER_DRIVER = 50;
+const DRIVER_COUNT = 20;
+const ROLL_CALLS_PER_DRIVER = 50;
 export const ROLL_CALL_COUNT = DRIVER_COUNT * ROLL_CALLS_PER_DRIVER;
 const PROCESS_FAULT_COUNT = 30;
 /** The proxy cycles through this many entries. */

@@ -23,7 +23,7 @@ export interface RangeBounds {
   endId: string;
 }
 
-export interface PageBounds extends RangeBounds {
+interface PageBounds extends RangeBounds {
   /** One more than the page size, to detect a next page. */
   rowLimit: number;
 }

@@ -38,7 +38,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
-export function createRequiredTextSchema(maxLength: number): z.ZodString {
+function createRequiredTextSchema(maxLength: number): z.ZodString {
   return createTextSchema(maxLength).refine(
     text => text.trim() !== '',
     withMessage('required'),

@@ -55,14 +55,21 @@ export function getAuthorizedClient(
   return scenario[role].api;
 }
 
+export function getOperationPath(
+  { path }: Operation,
+  { params = {} }: RequestInput,
+) {
+  return path.replace(/\{(\w+)\}/g, (_match, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+}
+
 export function sendOperation(
   api: ApiClient,
   operation: Operation,
-  { params = {}, query = {}, body, form = {} }: RequestInput,
+  { params, query = {}, body, form = {} }: RequestInput,
 ) {
-  const path = operation.path.replace(/\{(\w+)\}/g, (_match, name: string) =>
-    encodeURIComponent(String(params[name])),
-  );
+  const path = getOperationPath(operation, { params });
   return api.sendRequest(operation.method, path, request => {
     for (const [name, value] of Object.entries(form)) {
       if (Buffer.isBuffer(value)) request.attach(name, value, 'detector.jpg');

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { getSuccessBody } from '../apiClient.js';
+import { getSuccessBody, type ApiClient } from '../apiClient.js';
 import { createJpeg } from '../factories.js';
+import type { TestClock } from '../fakeClock.js';
+import type { FakeMailer } from '../fakeMailer.js';
 import { createScenario, type Scenario } from '../scenario.js';
 import type { TestApp } from '../testApp.js';
 import type { Operation, RequestInput } from './operations.js';
@@ -11,9 +13,15 @@ export interface ValidRequest extends RequestInput {
   listedId?: string | null;
 }
 
+export interface RequestContext {
+  api: ApiClient;
+  clock: TestClock;
+  mailer: Pick<FakeMailer, 'getSignInCode'>;
+}
+
 type RequestFactory = (
   scenario: Scenario,
-  app: TestApp,
+  app: RequestContext,
 ) => ValidRequest | Promise<ValidRequest>;
 
 export const HEALTH_NOTE = 'Took migraine medicine';
@@ -42,7 +50,7 @@ function createIdentity(scenario: Scenario, role: 'driver' | 'officer') {
 }
 
 async function createCredentials(
-  app: TestApp,
+  app: RequestContext,
   path: string,
   identity: { email: string },
 ) {
@@ -185,14 +193,23 @@ const REQUEST_FACTORIES: Record<string, RequestFactory> = {
   listCompanyRequests: listRequest,
 };
 
-/** Creates a company in the state that the operation requires. */
-export async function prepareOperation(
-  app: TestApp,
+/** Puts the scenario in the state that the operation requires. */
+export async function createValidRequest(
+  app: RequestContext,
+  scenario: Scenario,
   { operationId }: Operation,
 ) {
   const createRequest = REQUEST_FACTORIES[operationId];
   if (!createRequest)
     throw new Error(`Add operationId=${operationId} to REQUEST_FACTORIES`);
+  return createRequest(scenario, app);
+}
+
+/** Creates a company in the state that the operation requires. */
+export async function prepareOperation(app: TestApp, operation: Operation) {
   const scenario = await createScenario(app);
-  return { scenario, request: await createRequest(scenario, app) };
+  return {
+    scenario,
+    request: await createValidRequest(app, scenario, operation),
+  };
 }

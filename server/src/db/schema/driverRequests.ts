@@ -77,5 +77,3 @@ export const driverRequests = pgTable(
     index('driver_requests_by_expiry').on(table.expiresAt),
   ],
 );
-
-export type DriverRequestRow = typeof driverRequests.$inferSelect;
