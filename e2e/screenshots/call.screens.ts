@@ -1,6 +1,6 @@
 import { Panel, WIDE_VIEWPORT } from '../harness/Panel';
 import { expectDecodedFrames } from '../harness/videoFrames';
-import { test } from './fixtures';
+import { failRequests, test } from './fixtures';
 
 const COMMENTS = {
   en: {
@@ -24,6 +24,10 @@ test('video call', async ({ app, phone, browser, stack, captureScreen }) => {
   await app.sendRollCall();
   await phone.advanceTime({ seconds: 42 });
   await captureScreen('call-1-waiting');
+
+  await phone.updateSettings({ isOnline: false });
+  await captureScreen('call-1-waiting-offline');
+  await phone.updateSettings({ isOnline: true });
 
   await app.pressButton(call.cancel);
   await captureScreen('call-2-cancel');
@@ -64,6 +68,22 @@ test('call without video', async ({ app, phone, officer, captureScreen }) => {
   await phone.advanceTime({ minutes: 15 });
   await app.getHeading(result.title.verdict_timeout).waitFor();
   await captureScreen('result-verdict-timeout');
+});
+
+test('video page that does not load', async ({
+  app,
+  phone,
+  page,
+  officer,
+  captureScreen,
+}) => {
+  await failRequests(page, '**/video/');
+  await phone.launchSignedIn();
+  await app.prepareDeparture();
+  await app.sendRollCall();
+  await officer.joinOpenRollCall();
+  await app.getText(app.texts.call.state.failed).waitFor();
+  await captureScreen('call-9-video-failed');
 });
 
 for (const verdict of ['approved', 'rejected', 'redo'] as const) {

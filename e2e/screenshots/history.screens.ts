@@ -28,6 +28,11 @@ test('History', async ({ app, phone, page, company, captureScreen }) => {
 
   await app.pressButton(history.jumpToMonth);
   await captureScreen('history-4-month-picker');
+  await page.getByRole('radio').nth(4).click();
+  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  await captureScreen('history-5-empty-month');
+
+  await app.pressButton(/2026/);
   await page.getByRole('radio').nth(1).click();
   await confirmedRecords.first().waitFor();
   await captureScreen('history-5-earlier-month');

@@ -36,6 +36,7 @@ test('default waypoints', async ({ app, phone, captureScreen }) => {
 
   for (const waypoint of ['Kawasaki', 'Tsurumi']) {
     await app.pressButton(waypoints.remove.replace('{{waypoint}}', waypoint));
+    await captureScreen('settings-7-remove-waypoint');
     await app.pressDialogButton(waypoints.removeConfirm);
     await app.getText(waypoint).waitFor({ state: 'hidden' });
   }
