@@ -38,6 +38,8 @@ export interface Draft {
   tripId: string | null;
   requestId: string | null;
   form: RollCallFormValues;
+  /** When a health answer in `form` last changed. Null while there is none. */
+  healthAnsweredAtMs: number | null;
   readingText: string;
   photo: DraftPhoto | null;
   step: DraftStep;

@@ -1,3 +1,4 @@
+import { UNANSWERED_HEALTH } from './health';
 import type { Driver, RollCall, RollCallKind, Trip, Vehicle } from './models';
 import { formatKilometers } from './odometer';
 import type { RollCallFormContext, RollCallFormValues } from './rollCallForm';
@@ -79,9 +80,7 @@ export function prefillForm(
     odometerText:
       kind === 'departure' ? toOdometerText(vehicle?.lastOdometerKm) : '',
     waypoints: suggestWaypoints(context),
-    ill: null,
-    fatigued: null,
-    slept: null,
+    ...UNANSWERED_HEALTH,
     note: '',
   };
 }

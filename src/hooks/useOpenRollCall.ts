@@ -3,13 +3,14 @@ import { v4 as generateUuid } from 'uuid';
 
 import { useConfirmation } from '../components/ConfirmProvider';
 import { type Draft, getResumeStep } from '../domain/draft';
+import { refreshDraft } from '../domain/draftRefresh';
 import { findDueDriverRequest } from '../domain/driverRequests';
 import { type Duty, getResumableDraft } from '../domain/duty';
 import type { RollCallKind } from '../domain/models';
 import { prefillForm } from '../domain/prefill';
 import { showCall, showDraftStep } from '../navigation/rollCallNavigation';
 import { driverRequestOpened } from '../store/callSlice';
-import { draftCreated, draftResumed } from '../store/draftSlice';
+import { draftCreated, draftRefreshed } from '../store/draftSlice';
 import { useAppStore } from '../store/hooks';
 
 export function useDiscardConfirmation(): (draft: Draft) => Promise<boolean> {
@@ -46,8 +47,9 @@ export function useOpenRollCall(): (
     if (requestId) store.dispatch(driverRequestOpened(requestId));
 
     if (draft?.kind === kind) {
-      store.dispatch(draftResumed({ requestId }));
-      return showDraftStep(getResumeStep(draft, duty));
+      const refreshedDraft = refreshDraft(draft, duty);
+      store.dispatch(draftRefreshed(refreshedDraft));
+      return showDraftStep(getResumeStep(refreshedDraft, duty));
     }
     if (draft && !(await confirmDiscard(draft))) return;
 
@@ -59,6 +61,7 @@ export function useOpenRollCall(): (
         tripId,
         requestId,
         form: prefillForm(kind, duty),
+        healthAnsweredAtMs: null,
       }),
     );
     showDraftStep('details');

@@ -1,11 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Draft, DraftPhoto, DraftStep } from '../domain/draft';
+import { HEALTH_QUESTIONS } from '../domain/health';
 import type { RollCallFormValues } from '../domain/rollCallForm';
 import { isDriverRemoved } from './authActions';
 import { callStarted } from './callSlice';
 
-type NewDraft = Pick<Draft, 'id' | 'kind' | 'tripId' | 'requestId' | 'form'>;
+type NewDraft = Pick<
+  Draft,
+  'id' | 'kind' | 'tripId' | 'requestId' | 'form' | 'healthAnsweredAtMs'
+>;
 type NewPhoto = Pick<DraftPhoto, 'fileName' | 'source' | 'capturedAt'>;
 
 export const draftSlice = createSlice({
@@ -21,16 +25,26 @@ export const draftSlice = createSlice({
       isSendAttempted: false,
     }),
     draftDiscarded: () => null,
-    draftResumed(draft, action: PayloadAction<Pick<Draft, 'requestId'>>) {
-      if (draft) draft.requestId = action.payload.requestId;
-    },
-    formEdited(draft, action: PayloadAction<RollCallFormValues>) {
+    draftRefreshed(
+      draft,
+      action: PayloadAction<Pick<Draft, 'form' | 'requestId'>>,
+    ) {
       if (!draft) return;
+      draft.form = action.payload.form;
+      draft.requestId = action.payload.requestId;
+    },
+    formEdited(
+      draft,
+      action: PayloadAction<{ form: RollCallFormValues; editedAtMs: number }>,
+    ) {
+      if (!draft) return;
+      const { form, editedAtMs } = action.payload;
+      const hasHealthChanged = HEALTH_QUESTIONS.some(
+        question => form[question] !== draft.form[question],
+      );
+      if (hasHealthChanged) draft.healthAnsweredAtMs = editedAtMs;
       // Immer freezes stored objects, so the form library's own objects must be copied.
-      draft.form = {
-        ...action.payload,
-        waypoints: [...action.payload.waypoints],
-      };
+      draft.form = { ...form, waypoints: [...form.waypoints] };
       draft.isEdited = true;
     },
     stepReached(draft, action: PayloadAction<DraftStep>) {
@@ -78,7 +92,7 @@ export const draftSlice = createSlice({
 export const {
   draftCreated,
   draftDiscarded,
-  draftResumed,
+  draftRefreshed,
   formEdited,
   stepReached,
   readingEdited,

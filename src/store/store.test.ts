@@ -34,6 +34,7 @@ const VERSION_1_SLICES = {
       slept: true,
       note: '渋滞 "2時間"\n🚚',
     },
+    healthAnsweredAtMs: 1799395860000,
     readingText: '0.00',
     photo: {
       fileName: 'draft-1.jpg',

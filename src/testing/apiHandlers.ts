@@ -59,7 +59,7 @@ function saveDraft(entries: Partial<RollCall>): RollCall {
       ...entries,
     });
   }
-  return Object.assign(findRollCall(entries.id)!, entries);
+  return Object.assign(findRollCall(entries.id)!, { requestId: null }, entries);
 }
 
 const SIGN_IN_HANDLERS = [

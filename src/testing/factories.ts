@@ -187,6 +187,7 @@ export const buildDraft = defineFactory<Draft>({
   tripId: null,
   requestId: null,
   form: buildFormValues(),
+  healthAnsweredAtMs: NOW_MS,
   readingText: '0.00',
   photo: buildDraftPhoto(),
   step: 'call',

@@ -67,14 +67,15 @@ export function useRollCallForm(
 
   const handleChange = useEffectEvent((values: RollCallFormValues) => {
     if (JSON.stringify(values) === JSON.stringify(draft.form)) return;
-    dispatch(formEdited(values));
+    dispatch(formEdited({ form: values, editedAtMs: Date.now() }));
     void form.trigger(TIME_FIELDS);
   });
 
   const handleFocus = useEffectEvent(async () => {
     if (!params?.fieldMessages) return form.trigger(TIME_FIELDS);
 
-    // Send was refused, so every field is checked and the server's reasons are added.
+    // Send was refused and may have cleared expired entries. Check every field, and add the server's reasons.
+    form.reset(draft.form);
     await form.handleSubmit(() => {})();
     for (const { field, message } of params.fieldMessages)
       form.setError(field, { message });

@@ -18,7 +18,7 @@ export function useRepeatRollCall(rollCall: RollCall): () => Promise<void> {
   const openRollCall = useOpenRollCall();
 
   function createRepeatDraft(): void {
-    const { kind, tripId, requestId } = rollCall;
+    const { kind, tripId, requestId, queuedAt } = rollCall;
     const { draft } = store.getState();
     if (draft?.isEdited && draft.kind === kind && draft.tripId === tripId)
       return;
@@ -30,6 +30,7 @@ export function useRepeatRollCall(rollCall: RollCall): () => Promise<void> {
         tripId,
         requestId,
         form: prefillFormFromRollCall(rollCall, Date.now()),
+        healthAnsweredAtMs: queuedAt ? Date.parse(queuedAt) : null,
       }),
     );
     store.dispatch(stepReached('detector'));

@@ -2,12 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 import { ApiError } from '../../../api/errors';
-import { type Draft, getResumeStep } from '../../../domain/draft';
-import { toFormFieldMessages } from '../../../domain/rollCallForm';
+import type { Draft } from '../../../domain/draft';
+import { refreshDraft } from '../../../domain/draftRefresh';
+import {
+  isRollCallFormValid,
+  toFormFieldMessages,
+} from '../../../domain/rollCallForm';
 import { useAction } from '../../../hooks/useAction';
 import { useDuty } from '../../../hooks/useDuty';
 import type { MainScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
+import { draftRefreshed } from '../../../store/draftSlice';
+import { useAppDispatch } from '../../../store/hooks';
 
 /** Returns Send's handler. Entries that are no longer valid lead back to their field. */
 export function useSendRollCall(
@@ -16,6 +22,7 @@ export function useSendRollCall(
 ): [sendRollCall: () => void, isSending: boolean] {
   const navigation =
     useNavigation<MainScreenProps<'RollCallReview'>['navigation']>();
+  const dispatch = useAppDispatch();
   const { rollCallSender } = useServices();
   const { duty } = useDuty();
   const abortControllerRef = useRef<AbortController>(null);
@@ -30,11 +37,13 @@ export function useSendRollCall(
   );
 
   return useAction(async () => {
-    if (
-      duty &&
-      getResumeStep(draft, { ...duty, nowMs: Date.now() }) === 'details'
-    ) {
-      return navigation.popTo('RollCallForm', { fieldMessages: [] });
+    if (duty) {
+      const currentDuty = { ...duty, nowMs: Date.now() };
+      const refreshedDraft = refreshDraft(draft, currentDuty);
+      dispatch(draftRefreshed(refreshedDraft));
+      if (!isRollCallFormValid(draft.kind, refreshedDraft.form, currentDuty)) {
+        return navigation.popTo('RollCallForm', { fieldMessages: [] });
+      }
     }
 
     abortControllerRef.current = new AbortController();
