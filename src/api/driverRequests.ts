@@ -8,7 +8,11 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import type { DriverRequest, NewDriverRequest } from '../domain/models';
+import type {
+  DriverRequest,
+  NewDriverRequest,
+  RollCall,
+} from '../domain/models';
 import { SECOND_MS } from '../domain/time';
 import { useHttpClient } from './HttpClientContext';
 import { CURSOR_PAGINATION, flattenPages, type Page } from './pagination';
@@ -82,6 +86,24 @@ function upsertDriverRequest(
     };
   });
   return { ...data, pages };
+}
+
+/** Marks the out-of-hours request of an approved roll call, if any, as completed. */
+export function cacheRequestCompletion(
+  queryClient: QueryClient,
+  { requestId, decidedAt }: RollCall,
+): void {
+  const data = queryClient.getQueryData<DriverRequestPages>(
+    QUERY_KEYS.driverRequests,
+  );
+  const driverRequest =
+    data && flattenPages(data).find(({ id }) => id === requestId);
+  if (!driverRequest) return;
+
+  queryClient.setQueryData(
+    QUERY_KEYS.driverRequests,
+    upsertDriverRequest(data, { ...driverRequest, completedAt: decidedAt }),
+  );
 }
 
 /** Shows a successful write at once. A failed write also refetches, since it may have been applied. */

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { MINUTE_MS, SECOND_MS } from '../domain/time';
 import { isTransientError } from './errors';
@@ -16,6 +16,8 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         staleTime: 10 * SECOND_MS,
+        // A query that is already observed follows change events, resumes and reconnects.
+        refetchOnMount: query => query.getObserversCount() <= 1,
         // The cache is the data source while offline, however old it is.
         gcTime: Infinity,
         retry: (failureCount, error) =>
@@ -25,4 +27,13 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+export function invalidateQueryKeys(
+  queryClient: QueryClient,
+  queryKeys: QueryKey[],
+): void {
+  for (const queryKey of queryKeys) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }

@@ -11,7 +11,8 @@ import { useEffect } from 'react';
 
 import { getLastDateOfMonth } from '../domain/history';
 import type { RollCall } from '../domain/models';
-import { isRollCallActive } from '../domain/rollCalls';
+import { isRollCallActive, isRollCallSent } from '../domain/rollCalls';
+import { MINUTE_MS } from '../domain/time';
 import type { HttpClient } from './httpClient';
 import { useHttpClient } from './HttpClientContext';
 import { CURSOR_PAGINATION, flattenPages, type Page } from './pagination';
@@ -19,6 +20,8 @@ import { MEMORY_ONLY } from './queryClient';
 import { QUERY_KEYS } from './queryKeys';
 
 const RECENT_ROLL_CALL_COUNT = 2;
+/** A refetch loads every page again. Change events and verdicts still cause one at once. */
+const HISTORY_STALE_TIME_MS = 5 * MINUTE_MS;
 
 interface ListParameters {
   to?: string | null;
@@ -51,6 +54,23 @@ export function useRecentRollCallsQuery(): UseQueryResult<RollCall[]> {
   });
 }
 
+export function cacheRecentRollCall(
+  queryClient: QueryClient,
+  rollCall: RollCall,
+): void {
+  queryClient.setQueryData<RollCall[]>(
+    QUERY_KEYS.recentRollCalls,
+    (rollCalls = []) =>
+      [rollCall, ...rollCalls.filter(({ id }) => id !== rollCall.id)]
+        .filter(isRollCallSent)
+        .sort(
+          (first, second) =>
+            Date.parse(second.queuedAt) - Date.parse(first.queuedAt),
+        )
+        .slice(0, RECENT_ROLL_CALL_COUNT),
+  );
+}
+
 interface HistoryOptions {
   /** The newest month to list, as YYYY-MM. Null starts at the latest record. */
   month: string | null;
@@ -71,6 +91,7 @@ export function useHistoryQuery({
     ...CURSOR_PAGINATION,
     ...(month !== null && MEMORY_ONLY),
     select: flattenPages,
+    staleTime: HISTORY_STALE_TIME_MS,
     subscribed: isVisible,
   });
 }

@@ -94,26 +94,6 @@ export async function cacheRollCall(
   queryClient.setQueryData(queryKey, rollCall);
 }
 
-/** Refetches everything that the end of a roll call can change. */
-export function invalidateRollCallEffects(queryClient: QueryClient): void {
-  const {
-    currentTrip,
-    dailyDistances,
-    driverRequests,
-    rollCallLists,
-    vehicles,
-  } = QUERY_KEYS;
-  for (const queryKey of [
-    currentTrip,
-    dailyDistances,
-    driverRequests,
-    rollCallLists,
-    vehicles,
-  ]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
-}
-
 /** Starts from a cached list's copy, if any, and polls while the roll call is queued or in session. */
 export function useRollCallQuery(
   rollCallId: string | null,

@@ -8,7 +8,7 @@ import type { List } from './pagination';
 import { QUERY_KEYS } from './queryKeys';
 
 /** The active roll call is reduced to its ID, so its video token is not written to storage. */
-type CachedCurrentTrip = Omit<CurrentTrip, 'activeRollCall'> & {
+export type CachedCurrentTrip = Omit<CurrentTrip, 'activeRollCall'> & {
   activeRollCallId: string | null;
 };
 

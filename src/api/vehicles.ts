@@ -5,11 +5,14 @@ import { useHttpClient } from './HttpClientContext';
 import type { List } from './pagination';
 import { QUERY_KEYS } from './queryKeys';
 
-export function useVehiclesQuery(): UseQueryResult<Vehicle[]> {
+export function useVehiclesQuery(options?: {
+  refetchOnMount: boolean;
+}): UseQueryResult<Vehicle[]> {
   const httpClient = useHttpClient();
   return useQuery({
     queryKey: QUERY_KEYS.vehicles,
     queryFn: async ({ signal }) =>
       (await httpClient.get<List<Vehicle>>('/vehicles', { signal })).data.items,
+    ...options,
   });
 }

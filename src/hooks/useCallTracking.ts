@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { hasErrorStatus } from '../api/errors';
-import { invalidateRollCallEffects, useRollCallQuery } from '../api/rollCalls';
+import { applyRollCallResult } from '../api/rollCallResult';
+import { useRollCallQuery } from '../api/rollCalls';
 import { useCurrentTripQuery } from '../api/trips';
 import { isRollCallActive } from '../domain/rollCalls';
 import { showCall } from '../navigation/rollCallNavigation';
@@ -19,7 +20,6 @@ export function useCallTracking(): void {
 
   const activeRollCallId = currentTripQuery.data?.activeRollCallId;
   const status = rollCall?.status;
-  const hasEnded = rollCall !== undefined && !isRollCallActive(rollCall);
   const isMissing = hasErrorStatus(error, 404);
 
   // The roll call may have been sent from another phone.
@@ -32,13 +32,12 @@ export function useCallTracking(): void {
     void rollCallSender.recoverSentDraft();
   }, [rollCallSender, currentTripQuery.dataUpdatedAt]);
 
-  useEffect(() => {
-    if (rollCallId && status) showCall(rollCallId);
-  }, [rollCallId, status]);
-
-  useEffect(() => {
-    if (hasEnded) invalidateRollCallEffects(queryClient);
-  }, [queryClient, hasEnded]);
+  const handleStatusChange = useEffectEvent(() => {
+    if (!rollCall) return;
+    if (!isRollCallActive(rollCall)) applyRollCallResult(queryClient, rollCall);
+    showCall(rollCall.id);
+  });
+  useEffect(() => handleStatusChange(), [rollCallId, status]);
 
   useEffect(() => {
     if (rollCallId && isMissing) dispatch(resultDismissed(rollCallId));

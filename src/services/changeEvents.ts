@@ -1,8 +1,11 @@
 import { onlineManager, type QueryKey } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 
+import { invalidateQueryKeys } from '../api/queryClient';
 import { QUERY_KEYS } from '../api/queryKeys';
 import type { Unsubscribe } from '../device/DeviceAdapters';
+import type { RollCall } from '../domain/models';
+import { isRollCallActive } from '../domain/rollCalls';
 import type { ServiceDependencies } from './ServiceDependencies';
 
 interface ChangeEvent {
@@ -27,6 +30,12 @@ const CHANGED_QUERY_KEYS: Record<
   driverRequest: [QUERY_KEYS.driverRequests],
 };
 
+const IN_CALL_QUERY_KEYS = {
+  ...CHANGED_QUERY_KEYS,
+  rollCall: [QUERY_KEYS.rollCall],
+  trip: [],
+};
+
 /** The queries that a driver waits on, and whose events may have been missed while disconnected. */
 const RECONNECT_QUERY_KEYS = [
   QUERY_KEYS.rollCall,
@@ -43,9 +52,18 @@ export function startChangeEvents({
   let socket: Socket | null = null;
   let socketToken: string | null = null;
 
-  function invalidateQueries(queryKeys: QueryKey[] = []): void {
-    for (const queryKey of queryKeys)
-      void queryClient.invalidateQueries({ queryKey });
+  function isCallActive(): boolean {
+    const rollCall = queryClient.getQueryData<RollCall>([
+      ...QUERY_KEYS.rollCall,
+      store.getState().call.rollCallId,
+    ]);
+    return rollCall !== undefined && isRollCallActive(rollCall);
+  }
+
+  function handleChange({ resource }: ChangeEvent): void {
+    // The video needs the bandwidth, and the end of the call refetches the trip and the lists.
+    const queryKeys = isCallActive() ? IN_CALL_QUERY_KEYS : CHANGED_QUERY_KEYS;
+    invalidateQueryKeys(queryClient, queryKeys[resource] ?? []);
   }
 
   function openSocket(token: string): Socket {
@@ -54,14 +72,14 @@ export function startChangeEvents({
       transports: ['websocket'],
       forceNew: true,
     })
-      .on('changed', (event: ChangeEvent) =>
-        invalidateQueries(CHANGED_QUERY_KEYS[event.resource]),
+      .on('changed', handleChange)
+      .on('connect', () =>
+        invalidateQueryKeys(queryClient, RECONNECT_QUERY_KEYS),
       )
-      .on('connect', () => invalidateQueries(RECONNECT_QUERY_KEYS))
       .on('disconnect', reason => {
         // The server closes a revoked account's socket. The request's 401 then signs the driver out.
         if (reason === 'io server disconnect')
-          invalidateQueries([QUERY_KEYS.driver]);
+          invalidateQueryKeys(queryClient, [QUERY_KEYS.driver]);
       });
   }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useVehiclesQuery } from '../../../api/vehicles';
 import { Button } from '../../../components/Button';
 import { Footer } from '../../../components/Footer';
 import { Screen } from '../../../components/Screen';
@@ -70,6 +71,8 @@ export function RollCallFormScreen({
   const { t } = useTranslation();
   const draft = useDraftStep('details');
   const { duty } = useDuty();
+  // No change event reports that another driver has moved a vehicle's odometer.
+  useVehiclesQuery({ refetchOnMount: draft.kind !== 'return' });
 
   return (
     <Screen>
