@@ -187,8 +187,9 @@ describe('a roll call in session', () => {
   });
 
   it('reloads only on request after three automatic reloads', async () => {
-    for (let crashCount = 0; crashCount < 4; crashCount++)
+    for (let crashCount = 0; crashCount < 4; crashCount++) {
       await crashAndWaitForReload();
+    }
     expect(phone.loadedUrls).toHaveLength(4);
 
     await pressButton('Try again');

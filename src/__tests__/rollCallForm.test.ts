@@ -208,7 +208,7 @@ describe('the date-time picker', () => {
     expect(screen.getByText('Now, 08:30')).toBeOnTheScreen();
   });
 
-  it('validates a time that the Android dialog cannot limit', async () => {
+  it('has its result validated at once', async () => {
     await openReturnForm();
     phone.pickerResult = new Date(toInstant('09:00'));
 

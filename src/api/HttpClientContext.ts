@@ -6,7 +6,8 @@ export const HttpClientContext = createContext<HttpClient | null>(null);
 
 export function useHttpClient(): HttpClient {
   const httpClient = useContext(HttpClientContext);
-  if (!httpClient)
+  if (!httpClient) {
     throw new Error('useHttpClient requires an HttpClientContext provider');
+  }
   return httpClient;
 }

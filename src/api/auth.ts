@@ -4,12 +4,12 @@ import type { CompanySummary, Driver } from '../domain/models';
 import type { HttpClient } from './httpClient';
 import { useHttpClient } from './HttpClientContext';
 
-interface SignInCodeRequest {
+interface SignInIdentity {
   companyCode: string;
   email: string;
 }
 
-export interface Credentials extends SignInCodeRequest {
+export interface Credentials extends SignInIdentity {
   signInCode: string;
 }
 
@@ -28,12 +28,12 @@ export function useCompanyLookupMutation(): UseMutationResult<
 export function useSignInCodeMutation(): UseMutationResult<
   { resendAfterSeconds: number },
   Error,
-  SignInCodeRequest
+  SignInIdentity
 > {
   const httpClient = useHttpClient();
   return useMutation({
-    mutationFn: async request =>
-      (await httpClient.post('/auth/email-code', request)).data,
+    mutationFn: async identity =>
+      (await httpClient.post('/auth/email-code', identity)).data,
   });
 }
 

@@ -46,8 +46,9 @@ function invalidateTripOnAcceptance(
   const isAccepted = fetchedRequests.some(
     ({ id, status }) => id === pendingChange?.id && status === 'accepted',
   );
-  if (isAccepted)
+  if (isAccepted) {
     void queryClient.invalidateQueries({ queryKey: QUERY_KEYS.currentTrip });
+  }
 }
 
 export function useDriverRequestsQuery(): UseInfiniteQueryResult<
@@ -107,7 +108,7 @@ export function cacheRequestCompletion(
 }
 
 /** Shows a successful write at once. A failed write also refetches, since it may have been applied. */
-function updateCache(
+function cacheDriverRequest(
   queryClient: QueryClient,
   driverRequest?: DriverRequest,
 ): void {
@@ -130,7 +131,7 @@ export function useCreateDriverRequestMutation(): UseMutationResult<
   return useMutation({
     mutationFn: async newRequest =>
       (await httpClient.post<DriverRequest>('/requests', newRequest)).data,
-    onSettled: driverRequest => updateCache(queryClient, driverRequest),
+    onSettled: driverRequest => cacheDriverRequest(queryClient, driverRequest),
   });
 }
 
@@ -145,6 +146,6 @@ export function useWithdrawDriverRequestMutation(): UseMutationResult<
     mutationFn: async requestId =>
       (await httpClient.post<DriverRequest>(`/requests/${requestId}/withdraw`))
         .data,
-    onSettled: driverRequest => updateCache(queryClient, driverRequest),
+    onSettled: driverRequest => cacheDriverRequest(queryClient, driverRequest),
   });
 }

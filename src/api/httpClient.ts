@@ -63,8 +63,9 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
       if (
         !axios.isAxiosError<ApiErrorBody>(error) ||
         error.code === 'ERR_CANCELED'
-      )
+      ) {
         throw error;
+      }
       assertTokenUnchanged(error.config);
 
       if (!error.response?.status) {

@@ -1,11 +1,7 @@
 import {
-  createContext,
   type ReactElement,
   type ReactNode,
   useCallback,
-  useContext,
-  useEffect,
-  useRef,
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,45 +9,14 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
 import { Button } from './Button';
-import { IconTile, type TonedIcon } from './IconTile';
+import {
+  ConfirmContext,
+  type PendingConfirmation,
+  type ShowConfirmation,
+} from './ConfirmContext';
+import { IconTile } from './IconTile';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-
-export interface Confirmation extends TonedIcon {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-}
-
-interface PendingConfirmation extends Confirmation {
-  resolveAnswer: (isConfirmed: boolean) => void;
-}
-
-type ShowConfirmation = (confirmation: PendingConfirmation | null) => void;
-
-const ConfirmContext = createContext<ShowConfirmation>(() => {});
-
-/** Returns a function that asks in a sheet. Unmounting the caller closes the sheet and answers false. */
-export function useConfirmation(): (
-  confirmation: Confirmation,
-) => Promise<boolean> {
-  const showConfirmation = useContext(ConfirmContext);
-  const resolveAnswerRef = useRef<PendingConfirmation['resolveAnswer']>(null);
-
-  useEffect(() => () => resolveAnswerRef.current?.(false), []);
-
-  return confirmation =>
-    new Promise(resolve => {
-      function resolveAnswer(isConfirmed: boolean): void {
-        resolveAnswerRef.current = null;
-        showConfirmation(null);
-        resolve(isConfirmed);
-      }
-      resolveAnswerRef.current = resolveAnswer;
-      showConfirmation({ ...confirmation, resolveAnswer });
-    });
-}
 
 interface Props {
   children: ReactNode;

@@ -43,9 +43,6 @@ interface Props {
   title: string;
   mode?: DateTimePickerOptions['mode'];
   timeMs: number;
-  /** Android's time dialog ignores both limits, so the form must validate the result. */
-  minTimeMs?: number;
-  maxTimeMs?: number;
   onChange: (timeMs: number) => void;
 }
 
@@ -56,25 +53,18 @@ export function DateTimePicker({
   title,
   mode = 'datetime',
   timeMs,
-  minTimeMs,
-  maxTimeMs,
+
   onChange,
 }: Props): ReactElement | null {
   const { i18n } = useTranslation();
   const { colorScheme } = useTheme();
   const { dateTimePicker } = useDevice();
 
-  const clampedTimeMs = Math.min(
-    Math.max(timeMs, minTimeMs ?? timeMs),
-    maxTimeMs ?? Infinity,
-  );
   const options: DateTimePickerOptions = {
     mode,
     colorScheme,
     locale: i18n.language,
-    value: new Date(clampedTimeMs),
-    minimumDate: minTimeMs === undefined ? undefined : new Date(minTimeMs),
-    maximumDate: maxTimeMs === undefined ? undefined : new Date(maxTimeMs),
+    value: new Date(timeMs),
   };
 
   function handleResult(value: Date | null): void {

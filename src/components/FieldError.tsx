@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACING } from '../theme/metrics';
 import { Icon } from './Icon';
-import { useScrollContent } from './ScrollContent';
+import { useScrollContent } from './ScrollContentContext';
 import { Text } from './Text';
 
 interface Props {

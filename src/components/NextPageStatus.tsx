@@ -20,7 +20,7 @@ export function NextPageStatus({ query }: Props): ReactElement | null {
   );
 
   if (!query.hasNextPage) return null;
-  if (isOnline)
+  if (isOnline) {
     return (
       <Button
         label={t('common.showOlder')}
@@ -29,6 +29,7 @@ export function NextPageStatus({ query }: Props): ReactElement | null {
         onPress={fetchNextPage}
       />
     );
+  }
   return (
     <Text variant="secondary" color="textSecondary" align="center">
       {t('common.olderNeedsNetwork')}

@@ -1,9 +1,7 @@
 import {
-  createContext,
   type ReactElement,
   type ReactNode,
   useCallback,
-  useContext,
   useMemo,
   useRef,
 } from 'react';
@@ -16,23 +14,10 @@ import {
 } from 'react-native';
 
 import { SPACING } from '../theme/metrics';
-
-interface ScrollContentControls {
-  revealError: (view: View) => void;
-  /** Sets the view that stays visible when the keyboard shrinks the viewport. */
-  setFocusedView: (view: View | null) => void;
-  submitCount: number;
-}
-
-const ScrollContentContext = createContext<ScrollContentControls>({
-  revealError: () => {},
-  setFocusedView: () => {},
-  submitCount: 0,
-});
-
-export function useScrollContent(): ScrollContentControls {
-  return useContext(ScrollContentContext);
-}
+import {
+  ScrollContentContext,
+  type ScrollContentControls,
+} from './ScrollContentContext';
 
 /** Keeps the field above an error message visible too. */
 const REVEAL_TOP_MARGIN = 96;

@@ -10,7 +10,7 @@ import {
 import { BackHandler, Keyboard } from 'react-native';
 
 import { TRANSITION_DURATION_MS } from '../theme/metrics';
-import { SheetHostContext } from './SheetHost';
+import { SheetHostContext } from './SheetHostContext';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /** A modal bottom sheet. Its children render in SheetHost, outside any navigator or form context. */

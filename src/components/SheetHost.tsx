@@ -1,6 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
 import {
-  createContext,
   type ReactElement,
   type ReactNode,
   useCallback,
@@ -8,11 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-type RegisterOpenSheet = () => () => void;
-
-export const SheetHostContext = createContext<RegisterOpenSheet>(
-  () => () => {},
-);
+import { SheetHostContext } from './SheetHostContext';
 
 interface Props {
   children: ReactNode;

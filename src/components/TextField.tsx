@@ -26,7 +26,7 @@ import {
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
-import { useScrollContent } from './ScrollContent';
+import { useScrollContent } from './ScrollContentContext';
 import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<
@@ -41,7 +41,7 @@ export interface TextFieldProps extends Omit<
   textVariant?: TextVariant;
   error?: string;
   /** Shows a valid value in the danger color. */
-  isAlarming?: boolean;
+  hasDangerColor?: boolean;
   /** A sheet moves above the keyboard only for its own input component. */
   isInSheet?: boolean;
   onBlur?: () => void;
@@ -72,7 +72,7 @@ export function TextField({
   unit,
   textVariant = 'body',
   error,
-  isAlarming = false,
+  hasDangerColor = false,
   isInSheet = false,
   defaultValue,
   onBlur,
@@ -88,12 +88,12 @@ export function TextField({
   const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
 
-  const isDanger = error !== undefined || isAlarming;
+  const isDanger = error !== undefined || hasDangerColor;
   const focusColor = isFocused ? colors.accent : colors.inputBorder;
   const borderColor = isDanger ? colors.danger : focusColor;
   // The variant's lineHeight is omitted, because it misaligns single-line input on iOS.
   const { fontSize, fontWeight } = TYPOGRAPHY[textVariant];
-  const color = isAlarming ? colors.danger : colors.text;
+  const color = hasDangerColor ? colors.danger : colors.text;
 
   const stableDefaultValue = useStableDefaultValue(
     defaultValue,

@@ -65,8 +65,9 @@ export function getResumeStep(
   context: RollCallFormContext,
 ): DraftStep {
   if (!isRollCallFormValid(draft.kind, draft.form, context)) return 'details';
-  if (draft.step === 'call' && !isDetectorStepComplete(draft))
+  if (draft.step === 'call' && !isDetectorStepComplete(draft)) {
     return 'detector';
+  }
   return draft.step;
 }
 

@@ -7,7 +7,7 @@ import { HOUR_MS } from './time';
 
 const HEALTH_ANSWER_LIFETIME_MS = 2 * HOUR_MS;
 
-/** The unanswered health check also leads the driver past the other entries and their confirmations. */
+/** Without health answers the form is invalid, so its other entries are shown and confirmed again. */
 function clearExpiredEntries(
   { form, healthAnsweredAtMs }: Draft,
   nowMs: number,

@@ -2,7 +2,7 @@ import { type DriverRequest, LIMITS, type RollCallKind } from './models';
 import { countCharacters } from './text';
 import { DAY_MS, MINUTE_MS } from './time';
 
-export const OUT_OF_HOURS_MAX_LEAD_MS = LIMITS.outOfHoursMaxDaysAhead * DAY_MS;
+const OUT_OF_HOURS_MAX_LEAD_MS = LIMITS.outOfHoursMaxDaysAhead * DAY_MS;
 
 /** True for an accepted out-of-hours request until its roll call is approved or its window ends. */
 function isAwaitingRollCall(

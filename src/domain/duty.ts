@@ -4,7 +4,7 @@ import type { CurrentTrip, DriverRequest, RollCallKind, Trip } from './models';
 import type { PrefillContext } from './prefill';
 import { getCompanyDate } from './time';
 
-/** The driver's situation at `nowMs`. Home and the roll-call form derive everything from it. */
+/** The driver's trip, vehicles and requests at `nowMs`. Home and the roll-call form derive everything from it. */
 export interface Duty extends PrefillContext {
   /** The trip that ended today, while the duty status is `returned`. */
   returnedTrip: Trip | null;

@@ -88,8 +88,9 @@ export function buildHistoryItems(rollCalls: SentRollCall[]): HistoryItem[] {
     const isFirstOfDay = date !== previousDate;
     const isLastOfDay = date !== rollCalls[index + 1]?.date;
 
-    if (month !== toMonth(previousDate))
+    if (month !== toMonth(previousDate)) {
       items.push({ key: month, type: 'month', month });
+    }
     if (isFirstOfDay) items.push({ key: date, type: 'day', date });
     items.push({
       key: id,

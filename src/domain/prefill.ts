@@ -26,10 +26,7 @@ function getPlannedDurationMs(trip: Trip | null): number {
   return Math.max(durationMs, MIN_SUGGESTED_DURATION_MS);
 }
 
-export function suggestExpectedReturnMs(
-  lastTrip: Trip | null,
-  nowMs: number,
-): number {
+function suggestExpectedReturnMs(lastTrip: Trip | null, nowMs: number): number {
   if (lastTrip) {
     const usualTimeMs = combineDayAndTime(
       nowMs,

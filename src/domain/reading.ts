@@ -2,7 +2,7 @@ import { LIMITS } from './models';
 import type { ParseResult } from './parseResult';
 import { normalizeNumberText } from './text';
 
-export type ReadingError =
+type ReadingError =
   'readingRequired' | 'readingUnit' | 'readingRange' | 'readingPrecision';
 
 export const READING_UNIT = 'mg/L';

@@ -12,7 +12,7 @@ const TRIGGER_OFFSETS_MS: Record<ReminderType, number> = {
   outOfHours: 0,
 };
 
-export interface Reminder {
+interface Reminder {
   id: string;
   type: ReminderType;
   /** The expected return or the requested time. */

@@ -22,7 +22,7 @@ export interface RollCallFormValues extends Record<
 
 export type RollCallFormField = keyof RollCallFormValues;
 
-export type RollCallFormError =
+type RollCallFormError =
   | OdometerError
   | 'odometerBelowStart'
   | 'vehicleRequired'

@@ -5,7 +5,7 @@ export type VideoSession = NonNullable<RollCall['videoSession']>;
 export type VideoConnectionState =
   'connecting' | 'connected' | 'reconnecting' | 'ended';
 
-export type VideoPageErrorReason =
+type VideoPageErrorReason =
   | 'permission_denied'
   | 'media_unavailable'
   | 'insecure_context'

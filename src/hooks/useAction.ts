@@ -14,7 +14,7 @@ type Action<Arguments extends unknown[]> = (
 ) => Promise<unknown>;
 
 /**
- * Wraps something that the driver starts with a tap. A second tap is ignored while it runs. A failure
+ * Wraps an asynchronous `action` that the driver starts with a tap. A second tap is ignored while it runs. A failure
  * is shown in a toast, which offers Retry for a transient error while the caller is mounted.
  */
 export function useAction<Arguments extends unknown[]>(
@@ -63,8 +63,9 @@ export function useAction<Arguments extends unknown[]>(
     try {
       await latestActionRef.current?.(...actionArguments);
     } catch (error) {
-      if (!isCancel(error))
+      if (!isCancel(error)) {
         showError(error, () => runAction(...actionArguments));
+      }
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

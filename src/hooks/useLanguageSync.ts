@@ -14,7 +14,8 @@ export function useLanguageSync(): void {
 
   // dataUpdatedAt repeats a failed update after the next refetch.
   useEffect(() => {
-    if (isOnline && savedLanguage && savedLanguage !== language)
+    if (isOnline && savedLanguage && savedLanguage !== language) {
       updateDriver({ locale: language });
+    }
   }, [isOnline, savedLanguage, language, updateDriver, dataUpdatedAt]);
 }

@@ -1,9 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import {
-  type Confirmation,
-  useConfirmation,
-} from '../components/ConfirmProvider';
+import type { Confirmation } from '../components/ConfirmContext';
+import { useConfirmation } from './useConfirmation';
 
 /** Asks before the screen is closed by its header, Android's Back or the iOS swipe. */
 export function useLeaveGuard(

@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
-import { useConfirmation } from '../components/ConfirmProvider';
-import { type Draft, getResumeStep } from '../domain/draft';
+import { getResumeStep } from '../domain/draft';
 import { refreshDraft } from '../domain/draftRefresh';
 import { findDueDriverRequest } from '../domain/driverRequests';
 import { type Duty, getResumableDraft } from '../domain/duty';
@@ -12,21 +10,7 @@ import { showCall, showDraftStep } from '../navigation/rollCallNavigation';
 import { driverRequestOpened } from '../store/callSlice';
 import { draftCreated, draftRefreshed } from '../store/draftSlice';
 import { useAppStore } from '../store/hooks';
-
-export function useDiscardConfirmation(): (draft: Draft) => Promise<boolean> {
-  const { t } = useTranslation();
-  const askConfirmation = useConfirmation();
-  return draft =>
-    askConfirmation({
-      icon: 'trash-can-outline',
-      tone: 'danger',
-      title: t('draft.discardTitle'),
-      message: t('draft.discardMessage', {
-        rollCall: t(`rollCall.title.${draft.kind}`),
-      }),
-      confirmLabel: t('common.discard'),
-    });
-}
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** Returns a function that resumes the call in progress or the draft of `kind`, or starts a new draft. */
 export function useOpenRollCall(): (

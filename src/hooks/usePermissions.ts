@@ -9,10 +9,9 @@ export const CALL_PERMISSIONS = ['camera', 'microphone'] as const;
 export const NOTIFICATION_PERMISSIONS = ['notifications'] as const;
 
 /** `undetermined`: not granted, and the driver has not refused it on this screen or in settings. */
-export type PermissionState =
-  'checking' | 'undetermined' | 'denied' | 'granted';
+type PermissionState = 'checking' | 'undetermined' | 'denied' | 'granted';
 
-interface Permissions {
+export interface Permissions {
   state: PermissionState;
   missingNames: PermissionName[];
   /** Shows the system prompts and resolves to true if every permission is granted. */
@@ -41,8 +40,9 @@ export function usePermissions(names: readonly PermissionName[]): Permissions {
     const refusedNames: PermissionName[] = [];
     // Sequential, because Android holds only one permission listener.
     for (const name of names) {
-      if ((await permissions.requestPermission(name)) !== 'granted')
+      if ((await permissions.requestPermission(name)) !== 'granted') {
         refusedNames.push(name);
+      }
     }
     setMissingNames(refusedNames);
     setIsRefused(refusedNames.length > 0);
@@ -70,18 +70,4 @@ export function usePermissions(names: readonly PermissionName[]): Permissions {
     requestPermissions,
     resolveDenial,
   };
-}
-
-/** Like `usePermissions`, for a screen that cannot work without them: it prompts when it opens. */
-export function useRequiredPermissions(
-  names: readonly PermissionName[],
-): Permissions {
-  const permissions = usePermissions(names);
-  const { state, requestPermissions } = permissions;
-
-  useEffect(() => {
-    if (state === 'undetermined') void requestPermissions();
-  }, [state, requestPermissions]);
-
-  return permissions;
 }

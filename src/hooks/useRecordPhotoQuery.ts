@@ -17,8 +17,9 @@ export function useRecordPhotoQuery(
       return await loadRecordPhoto(services, photo);
     } catch (error) {
       // The download bypasses the HTTP client, which handles every other 401.
-      if (hasErrorStatus(error, 401))
+      if (hasErrorStatus(error, 401)) {
         await services.authService.expireAuthSession();
+      }
       throw error;
     }
   }

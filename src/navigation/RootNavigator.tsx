@@ -12,13 +12,16 @@ import { MainNavigator } from './MainNavigator';
 import { navigationRef } from './navigationRef';
 import { SignedInEffects } from './SignedInEffects';
 
-interface ContainerProps {
+interface NavigationRootProps {
   navigator: ReactNode;
   /** Rendered once `navigationRef` accepts actions. */
   effects?: ReactNode;
 }
 
-function Container({ navigator, effects }: ContainerProps): ReactElement {
+function NavigationRoot({
+  navigator,
+  effects,
+}: NavigationRootProps): ReactElement {
   const { splash } = useDevice();
   const { colors, colorScheme } = useTheme();
   const [isReady, setIsReady] = useState(false);
@@ -55,10 +58,11 @@ function Container({ navigator, effects }: ContainerProps): ReactElement {
 export function RootNavigator(): ReactElement {
   const isSignedIn = useAppSelector(state => state.auth.token !== null);
 
-  if (!isSignedIn)
-    return <Container key="auth" navigator={<AuthNavigator />} />;
+  if (!isSignedIn) {
+    return <NavigationRoot key="auth" navigator={<AuthNavigator />} />;
+  }
   return (
-    <Container
+    <NavigationRoot
       key="main"
       navigator={<MainNavigator />}
       effects={<SignedInEffects />}

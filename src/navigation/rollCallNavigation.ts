@@ -29,7 +29,7 @@ function replaceRollCallRoutes(rollCallRoutes: RollCallRoute[]): void {
   navigationRef.resetRoot({ ...state, routes, index: routes.length - 1 });
 }
 
-/** Shows `step` with the earlier steps beneath it, so Back walks through them. */
+/** Shows `step` with the earlier steps beneath it, so Back returns to each of them. */
 export function showDraftStep(step: DraftStep): void {
   const routeNames = DRAFT_ROUTE_NAMES.slice(0, DRAFT_STEPS.indexOf(step) + 1);
   replaceRollCallRoutes(

@@ -6,7 +6,8 @@ export const ServicesContext = createContext<AppServices | null>(null);
 
 export function useServices(): AppServices {
   const services = useContext(ServicesContext);
-  if (!services)
+  if (!services) {
     throw new Error('useServices requires a ServicesContext provider');
+  }
   return services;
 }

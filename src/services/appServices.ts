@@ -36,8 +36,9 @@ export async function startAppServices(
   }
 
   function applyLanguage(): void {
-    if (i18n.language !== getLanguage())
+    if (i18n.language !== getLanguage()) {
       void i18n.changeLanguage(getLanguage());
+    }
   }
 
   const queryClient = createQueryClient();

@@ -78,8 +78,9 @@ export function startChangeEvents({
       )
       .on('disconnect', reason => {
         // The server closes a revoked account's socket. The request's 401 then signs the driver out.
-        if (reason === 'io server disconnect')
+        if (reason === 'io server disconnect') {
           invalidateQueryKeys(queryClient, [QUERY_KEYS.driver]);
+        }
       });
   }
 

@@ -8,7 +8,7 @@ import { SECOND_MS } from '../domain/time';
 const PROBE_INTERVAL_MS = 2 * SECOND_MS;
 const PROBE_TIMEOUT_MS = 10 * SECOND_MS;
 
-export interface ConnectivityMonitor {
+interface ConnectivityMonitor {
   startMonitoring(): Unsubscribe;
   /** Marks the app offline until the server answers a probe. */
   reportNoResponse(): void;
@@ -26,8 +26,9 @@ export function createConnectivityMonitor({
   function updateOnlineState(): void {
     onlineManager.setOnline(isConnected && isServerReachable);
     clearTimeout(probeTimer);
-    if (isConnected && !isServerReachable)
+    if (isConnected && !isServerReachable) {
       probeTimer = setTimeout(probeServer, PROBE_INTERVAL_MS);
+    }
   }
 
   async function probeServer(): Promise<void> {
@@ -44,7 +45,7 @@ export function createConnectivityMonitor({
   }
 
   function handleConnectivityChange(isNowConnected: boolean): void {
-    // A new network deserves a new attempt without waiting for a probe.
+    // After a network change, requests resume without waiting for a probe.
     if (isNowConnected && !isConnected) isServerReachable = true;
     isConnected = isNowConnected;
     updateOnlineState();

@@ -13,7 +13,7 @@ export const DETECTOR_JPEG_OPTIONS: JpegOptions = {
   quality: 0.7,
 };
 
-export interface TemporaryPhoto {
+interface TemporaryPhoto {
   temporaryPath: string;
   source: PhotoSource;
   capturedAt: Date;

@@ -47,10 +47,11 @@ export function createRollCallSender(
 
     const { draft } = store.getState();
     const rollCallDraft = draft && toRollCallDraft(draft);
-    if (!rollCallDraft || !draft.photo)
+    if (!rollCallDraft || !draft.photo) {
       throw new Error(
         `Cannot send draftId=${draft?.id}: an entry or the photo is missing`,
       );
+    }
 
     const savedRollCall = await saveRollCallDraft(
       httpClient,
@@ -66,8 +67,9 @@ export function createRollCallSender(
     }
 
     const photoKey = store.getState().draft?.photo?.photoKey;
-    if (!photoKey)
+    if (!photoKey) {
       throw new Error(`Cannot send draftId=${draft.id}: photoKey is missing`);
+    }
 
     store.dispatch(sendAttempted());
     await persistor.flush();

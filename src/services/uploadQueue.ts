@@ -67,7 +67,7 @@ export function createUploadQueue({
     { rollCallId, rollCallDraft, fileName, photo }: UploadTask,
     signal: AbortSignal,
   ): Promise<void> {
-    // Android reports a missing file as a network error, which would be retried in vain.
+    // Android reports a missing file as a network error, which would be retried.
     if (!(await device.photoFiles.getPhotoUri(fileName))) {
       if (!signal.aborted) store.dispatch(photoDiscarded());
       throw new Error(`Photo fileName=${fileName} does not exist`);
@@ -138,8 +138,9 @@ export function createUploadQueue({
     }
 
     const task = selectUploadTask(state);
-    if (!task || task.nextAttemptAtMs === null || !onlineManager.isOnline())
+    if (!task || task.nextAttemptAtMs === null || !onlineManager.isOnline()) {
       return;
+    }
 
     attemptTimer = setTimeout(
       () => {

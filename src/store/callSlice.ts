@@ -24,8 +24,9 @@ export const callSlice = createSlice({
   initialState,
   reducers: {
     callStarted(state, action: PayloadAction<string>) {
-      if (action.payload !== state.dismissedRollCallId)
+      if (action.payload !== state.dismissedRollCallId) {
         state.rollCallId = action.payload;
+      }
     },
     resultDismissed(state, action: PayloadAction<string>) {
       if (action.payload === state.rollCallId) state.rollCallId = null;

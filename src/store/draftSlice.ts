@@ -56,8 +56,9 @@ export const draftSlice = createSlice({
       if (draft) draft.readingText = action.payload;
     },
     photoCaptured(draft, action: PayloadAction<NewPhoto>) {
-      if (draft)
+      if (draft) {
         draft.photo = { ...action.payload, isAccepted: false, photoKey: null };
+      }
     },
     photoAccepted(
       draft,

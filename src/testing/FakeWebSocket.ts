@@ -13,8 +13,9 @@ export class FakeWebSocket {
 
   constructor() {
     setTimeout(() => {
-      if (!server.acceptsSockets)
+      if (!server.acceptsSockets) {
         return this.onerror?.(new Error('Connection refused'));
+      }
       this.onopen?.();
       this.receivePacket(OPEN_PACKET);
     }, 0);

@@ -114,8 +114,9 @@ const DRIVER_HANDLERS = [
       kind: null,
       ...((await request.json()) as Partial<DriverRequest>),
     });
-    if (!server.driverRequests.some(({ id }) => id === driverRequest.id))
+    if (!server.driverRequests.some(({ id }) => id === driverRequest.id)) {
       server.driverRequests.unshift(driverRequest);
+    }
     return HttpResponse.json(driverRequest);
   }),
 ];
@@ -144,17 +145,19 @@ const ROLL_CALL_HANDLERS = [
   }),
   createHandler('POST /rollcalls/:id/queue', ({ params }) => {
     const rollCall = findRollCall(params.id)!;
-    if (!rollCall.photoKey)
+    if (!rollCall.photoKey) {
       return HttpResponse.json(
         { code: 'photo_required', message: 'Add a photo.' },
         { status: 409 },
       );
-    if (rollCall.status === 'draft')
+    }
+    if (rollCall.status === 'draft') {
       Object.assign(rollCall, {
         status: 'queued',
         date: TODAY,
         queuedAt: new Date().toISOString(),
       });
+    }
     return HttpResponse.json(rollCall);
   }),
   createHandler('POST /rollcalls/:id/cancel', ({ params }) =>

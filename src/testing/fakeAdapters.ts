@@ -37,8 +37,9 @@ const photoFiles: PhotoFilesAdapter = {
   },
   async downloadPhoto({ headers, fileName }) {
     if (!phone.isConnected) throw new Error('Connection failed');
-    if (headers.Authorization !== `Bearer ${server.token}`)
+    if (headers.Authorization !== `Bearer ${server.token}`) {
       return { statusCode: 401 };
+    }
     phone.fileNames.add(fileName);
     return { statusCode: 200 };
   },
@@ -81,8 +82,9 @@ const notifications: NotificationsAdapter = {
 };
 
 function createDateTimePicker(): DateTimePickerAdapter {
-  if (phone.pickerPresentation === 'inline')
+  if (phone.pickerPresentation === 'inline') {
     return { presentation: 'inline', InlinePicker: FakeInlinePicker };
+  }
   return {
     presentation: 'dialog',
     async openDialog(options) {

@@ -30,8 +30,9 @@ function createRequest(
   headers: Record<string, string>,
   body: string | FormData | null,
 ): Request {
-  if (!(body instanceof FormData))
+  if (!(body instanceof FormData)) {
     return new Request(url, { method, headers, body });
+  }
   return new Request(url, {
     method,
     headers: {
@@ -66,8 +67,9 @@ async function deliverResponse(
 ): Promise<void> {
   // The native module never answers within the call that sends the request.
   await Promise.resolve();
-  if (!phone.isConnected || !server.isReachable)
+  if (!phone.isConnected || !server.isReachable) {
     return completeRequest(requestId, 'Connection failed');
+  }
 
   server.requestLog.push({
     request: request.clone(),
@@ -78,12 +80,14 @@ async function deliverResponse(
     [...server.overrideHandlers, ...API_HANDLERS],
     request,
   );
-  if (!response)
+  if (!response) {
     throw new Error(
       `No handler for method=${request.method}, url=${request.url}`,
     );
-  if (response.type === 'error')
+  }
+  if (response.type === 'error') {
     return completeRequest(requestId, 'Connection lost');
+  }
 
   const responseText = await response.text();
   if (!pendingRequests.has(requestId)) return;

@@ -21,8 +21,9 @@ export function FakeCameraView(props: CameraViewProps) {
   });
 
   useEffect(() => {
-    if (props.isActive && phone.canCameraStart)
+    if (props.isActive && phone.canCameraStart) {
       phone.camera?.onStarted({ hasTorch: true });
+    }
   }, [props.isActive]);
 
   return null;

@@ -6,7 +6,7 @@ import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
-export interface Theme {
+interface Theme {
   colorScheme: 'light' | 'dark';
   colors: Colors;
 }

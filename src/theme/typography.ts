@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
 
 /** The limit for text that is already large, or that sits in an area that does not scroll. */
 export const REDUCED_FONT_SCALE = 1.35;

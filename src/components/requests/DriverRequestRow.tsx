@@ -4,24 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { DriverRequest } from '../../domain/models';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Badge } from '../Badge';
-import type { TonedIcon } from '../IconTile';
 import { ListRow } from '../ListRow';
-
-export const DRIVER_REQUEST_TYPE_ICONS: Record<
-  DriverRequest['type'],
-  TonedIcon
-> = {
-  return_change: { icon: 'clock-edit-outline', tone: 'success' },
-  out_of_hours: { icon: 'weather-night', tone: 'warning' },
-};
-
-const STATUS_ICONS: Record<DriverRequest['status'], TonedIcon> = {
-  pending: { icon: 'timer-sand', tone: 'warning' },
-  accepted: { icon: 'check-bold', tone: 'success' },
-  declined: { icon: 'close-thick', tone: 'danger' },
-  withdrawn: { icon: 'undo-variant', tone: 'neutral' },
-  expired: { icon: 'timer-off-outline', tone: 'neutral' },
-};
+import {
+  DRIVER_REQUEST_STATUS_ICONS,
+  DRIVER_REQUEST_TYPE_ICONS,
+} from './driverRequestIcons';
 
 interface Props {
   driverRequest: DriverRequest;
@@ -47,7 +34,7 @@ export function DriverRequestRow({
       value={
         <Badge
           label={t(`requests.status.${status}`)}
-          {...STATUS_ICONS[status]}
+          {...DRIVER_REQUEST_STATUS_ICONS[status]}
         />
       }
       onPress={onPress}

@@ -20,7 +20,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { ResendButton } from './components/ResendButton';
 import { SignInCodeField } from './components/SignInCodeField';
-import { getRefusalMessage } from './useSingleFieldForm';
+import { getRefusalMessage } from './getRefusalMessage';
 
 export function SignInCodeScreen({
   navigation,
@@ -50,8 +50,12 @@ export function SignInCodeScreen({
   function handleCodeChange(nextCode: string): void {
     setSignInCode(nextCode);
     setErrorMessage(undefined);
-    if (nextCode.length === LIMITS.signInCodeLength && nextCode !== signInCode)
+    if (
+      nextCode.length === LIMITS.signInCodeLength &&
+      nextCode !== signInCode
+    ) {
       submitCode(nextCode);
+    }
   }
 
   function showSignIn(): void {

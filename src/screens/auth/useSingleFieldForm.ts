@@ -1,8 +1,8 @@
 import { useController, useForm } from 'react-hook-form';
 
-import { ApiError, isTransientError } from '../../api/errors';
 import type { TextFieldProps } from '../../components/TextField';
 import { useAction } from '../../hooks/useAction';
+import { getRefusalMessage } from './getRefusalMessage';
 
 interface Options {
   initialText: string;
@@ -15,17 +15,6 @@ interface SingleFieldForm {
   fieldProps: Partial<TextFieldProps>;
   submitForm: () => void;
   isSubmitting: boolean;
-}
-
-/** Returns the server's reason for refusing the driver's input, or rethrows any other error. */
-export function getRefusalMessage(error: unknown): string {
-  if (
-    !(error instanceof ApiError) ||
-    isTransientError(error) ||
-    !error.localizedMessage
-  )
-    throw error;
-  return Object.values(error.fieldErrors)[0] ?? error.localizedMessage;
 }
 
 /** A form of one text field, which also shows the server's refusal as its error. */

@@ -35,13 +35,14 @@ export function HistoryScreen(): ReactElement {
   const hasNoRecords = month === null && rollCalls?.length === 0;
 
   function renderContent(): ReactElement {
-    if (!company || !rollCalls)
+    if (!company || !rollCalls) {
       return (
         <QueryFallback
           queries={[driverQuery, historyQuery]}
           skeleton={<HistorySkeleton />}
         />
       );
+    }
     if (hasNoRecords) {
       return (
         <ScrollContent

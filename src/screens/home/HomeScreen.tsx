@@ -9,8 +9,8 @@ import { TabBarInset } from '../../components/TabBarInset';
 import { useDuty } from '../../hooks/useDuty';
 import { GreetingHeader } from './components/GreetingHeader';
 import { HomeSkeleton } from './components/HomeSkeleton';
-import { LatestRollCallsCard } from './components/LatestRollCallsCard';
 import { OpenRequestsCard } from './components/OpenRequestsCard';
+import { RecentRollCallsCard } from './components/RecentRollCallsCard';
 import { RollCallAction } from './components/RollCallAction';
 import { ShortcutsCard } from './components/ShortcutsCard';
 import { StatusCard } from './components/StatusCard';
@@ -40,7 +40,7 @@ export function HomeScreen(): ReactElement {
         <OpenRequestsCard duty={duty} />
         <ShortcutsCard isOnDuty={duty.onDutyTrip !== null} />
         {recentQuery.data && (
-          <LatestRollCallsCard
+          <RecentRollCallsCard
             rollCalls={recentQuery.data}
             nowMs={duty.nowMs}
           />

@@ -20,8 +20,9 @@ export function useOutOfHoursAutoOpen(duty: Duty | null): void {
     !openedRequestIds.includes(driverRequest.id);
 
   const openRequestedRollCall = useEffectEvent(async () => {
-    if (driverRequest)
+    if (driverRequest) {
       await openRollCall(getRequestedRollCallKind(driverRequest), duty);
+    }
   });
 
   useEffect(() => {

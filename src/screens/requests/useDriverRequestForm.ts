@@ -65,8 +65,9 @@ function useRequestId(): (values: DriverRequestValues) => string {
   const lastAttemptRef = useRef({ valuesJson: '', id: '' });
   return values => {
     const valuesJson = JSON.stringify(values);
-    if (valuesJson !== lastAttemptRef.current.valuesJson)
+    if (valuesJson !== lastAttemptRef.current.valuesJson) {
       lastAttemptRef.current = { valuesJson, id: generateUuid() };
+    }
     return lastAttemptRef.current.id;
   };
 }
@@ -92,16 +93,18 @@ export function useDriverRequestForm(
       if (!timeError && !reasonError) return { values, errors: {} };
 
       const errors: FieldErrors<DriverRequestValues> = {};
-      if (timeError)
+      if (timeError) {
         errors.timeMs = {
           type: timeError,
           message: t(`validation.${timeError}`),
         };
-      if (reasonError)
+      }
+      if (reasonError) {
         errors.reason = {
           type: reasonError,
           message: t(`validation.${reasonError}`),
         };
+      }
       return { values: {}, errors };
     },
   });

@@ -27,7 +27,7 @@ export function ResendButton({ onSent }: Props): ReactElement {
     onSent();
   });
 
-  if (remainingMs <= 0)
+  if (remainingMs <= 0) {
     return (
       <TextButton
         label={t('auth.resend')}
@@ -35,6 +35,7 @@ export function ResendButton({ onSent }: Props): ReactElement {
         onPress={resendCode}
       />
     );
+  }
   return (
     <Text variant="secondary" color="textSecondary" isTabular>
       {t('auth.resendIn', { time: formatStopwatch(remainingMs) })}

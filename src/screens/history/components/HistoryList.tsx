@@ -81,8 +81,9 @@ export function HistoryList({
   }
 
   function handleEndReached(): void {
-    if (historyQuery.hasNextPage && !historyQuery.isFetching)
+    if (historyQuery.hasNextPage && !historyQuery.isFetching) {
       void historyQuery.fetchNextPage();
+    }
   }
 
   const emptyMonthNotice = isSelectedMonthEmpty ? (

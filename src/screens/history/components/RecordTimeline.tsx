@@ -19,7 +19,7 @@ interface Props {
   rollCall: RollCall;
 }
 
-/** Who did what to the record, and when. */
+/** Lists the record's events, each with its time and author. */
 export function RecordTimeline({ rollCall }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDayTime } = useFormatters();

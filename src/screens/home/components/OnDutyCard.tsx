@@ -11,7 +11,7 @@ import { getOverdueMinutes, getTripProgress } from '../../../domain/trips';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { FIXED_COLORS, GRADIENTS } from '../../../theme/colors';
 import { RADII } from '../../../theme/metrics';
-import { Statistic } from './StatisticsPanel';
+import { Statistic } from './Statistic';
 import { StatusCardFrame } from './StatusCardFrame';
 
 function TripProgressBar({ progress }: { progress: number }): ReactElement {

@@ -46,13 +46,14 @@ export function RollCallAction({ duty }: Props): ReactElement {
       </Card>
     );
   }
-  if (draft)
+  if (draft) {
     return (
       <DraftCard
         draft={draft}
         onContinue={() => openRollCall(draft.kind, duty)}
       />
     );
+  }
 
   const kind = getRegularRollCallKind(duty);
   const isSecondary =

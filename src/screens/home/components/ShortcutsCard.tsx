@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { IconTile, type TonedIcon } from '../../../components/IconTile';
-import { DRIVER_REQUEST_TYPE_ICONS } from '../../../components/requests/DriverRequestRow';
+import { DRIVER_REQUEST_TYPE_ICONS } from '../../../components/requests/driverRequestIcons';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { showTab } from '../../../navigation/navigationRef';

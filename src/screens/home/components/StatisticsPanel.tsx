@@ -1,32 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../../components/Text';
 import { FIXED_COLORS } from '../../../theme/colors';
 import { RADII, SPACING } from '../../../theme/metrics';
-
-interface StatisticProps {
-  label: string;
-  value: string;
-  align?: 'right';
-}
-
-export function Statistic({
-  label,
-  value,
-  align,
-}: StatisticProps): ReactElement {
-  return (
-    <View accessible style={styles.statistic}>
-      <Text variant="captionStrong" color="onPrimary" align={align}>
-        {label}
-      </Text>
-      <Text variant="heading" color="onPrimary" align={align}>
-        {value}
-      </Text>
-    </View>
-  );
-}
+import { Statistic, type StatisticProps } from './Statistic';
 
 interface Props {
   statistics: StatisticProps[];
@@ -45,7 +22,6 @@ export function StatisticsPanel({ statistics }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  statistic: { flexShrink: 1 },
   panel: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -110,9 +110,11 @@ function ReturnedCard({
 }
 
 export function StatusCard({ duty }: Props): ReactElement {
-  if (duty.onDutyTrip)
+  if (duty.onDutyTrip) {
     return <OnDutyCard trip={duty.onDutyTrip} nowMs={duty.nowMs} />;
-  if (duty.returnedTrip)
+  }
+  if (duty.returnedTrip) {
     return <ReturnedCard duty={duty} trip={duty.returnedTrip} />;
+  }
   return <NotDepartedCard duty={duty} />;
 }

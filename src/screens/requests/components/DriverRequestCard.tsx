@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useWithdrawDriverRequestMutation } from '../../../api/driverRequests';
-import { useConfirmation } from '../../../components/ConfirmProvider';
 import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
 import { DriverRequestRow } from '../../../components/requests/DriverRequestRow';
@@ -12,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import type { DriverRequest } from '../../../domain/models';
 import { useAction } from '../../../hooks/useAction';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { SPACING } from '../../../theme/metrics';
 

@@ -11,17 +11,15 @@ import { useDevice } from '../../../device/DeviceContext';
 import type { RollCall } from '../../../domain/models';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatters } from '../../../hooks/useFormatters';
-import {
-  CALL_PERMISSIONS,
-  useRequiredPermissions,
-} from '../../../hooks/usePermissions';
+import { CALL_PERMISSIONS } from '../../../hooks/usePermissions';
 import { FIXED_COLORS } from '../../../theme/colors';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { REDUCED_FONT_SCALE } from '../../../theme/typography';
-import { PermissionPanel } from '../components/PermissionNotice';
+import { useRequiredPermissions } from '../useRequiredPermissions';
 import { CallControls } from './CallControls';
 import { CALL_HEADER_HEIGHT, CallHeader } from './CallHeader';
 import { ConnectionPanel } from './ConnectionPanel';
+import { PermissionPanel } from './PermissionPanel';
 import { useVideoCall } from './useVideoCall';
 import { VideoPage } from './VideoPage';
 

@@ -14,8 +14,7 @@ import type { VideoPageHandlers } from './VideoPage';
 const MAX_AUTOMATIC_RELOAD_COUNT = 3;
 const RELOAD_DELAY_MS = SECOND_MS;
 
-export type VideoCallState =
-  VideoConnectionState | 'failed' | 'permission_denied';
+type VideoCallState = VideoConnectionState | 'failed' | 'permission_denied';
 
 interface VideoCall {
   state: VideoCallState;

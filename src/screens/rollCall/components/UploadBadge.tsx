@@ -12,7 +12,7 @@ export function UploadBadge(): ReactElement {
   const pendingUpload = useAppSelector(state => state.pendingUpload);
   const percent = useAppSelector(state => state.uploadProgress);
 
-  if (!pendingUpload)
+  if (!pendingUpload) {
     return (
       <Badge
         icon="cloud-check-outline"
@@ -20,7 +20,8 @@ export function UploadBadge(): ReactElement {
         label={t('upload.done')}
       />
     );
-  if (percent === null && pendingUpload.nextAttemptAtMs === null)
+  }
+  if (percent === null && pendingUpload.nextAttemptAtMs === null) {
     return (
       <Badge
         icon="alert-circle-outline"
@@ -28,12 +29,15 @@ export function UploadBadge(): ReactElement {
         label={t('upload.failed')}
       />
     );
-  if (!isOnline)
+  }
+  if (!isOnline) {
     return (
       <Badge icon="cellphone-check" tone="warning" label={t('upload.saved')} />
     );
-  if (percent === null && pendingUpload.attempts > 0)
+  }
+  if (percent === null && pendingUpload.attempts > 0) {
     return <Badge icon="refresh" tone="warning" label={t('upload.retrying')} />;
+  }
   return (
     <Badge
       icon="cloud-upload-outline"

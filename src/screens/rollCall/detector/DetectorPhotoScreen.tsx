@@ -8,16 +8,14 @@ import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { type Draft, isDetectorStepComplete } from '../../../domain/draft';
 import { parseReading } from '../../../domain/reading';
-import {
-  CAMERA_PERMISSIONS,
-  useRequiredPermissions,
-} from '../../../hooks/usePermissions';
+import { CAMERA_PERMISSIONS } from '../../../hooks/usePermissions';
 import type { MainScreenProps } from '../../../navigation/routes';
 import { photoAccepted } from '../../../store/draftSlice';
 import { useAppDispatch } from '../../../store/hooks';
 import { StepHeader } from '../components/StepHeader';
 import { useDiscardPhoto } from '../useDiscardPhoto';
 import { useDraftStep } from '../useDraftStep';
+import { useRequiredPermissions } from '../useRequiredPermissions';
 import { CameraDenied } from './CameraDenied';
 import { PhotoPreview } from './PhotoPreview';
 import { ReadingField } from './ReadingField';
@@ -51,7 +49,7 @@ export function DetectorPhotoScreen({
   }
 
   function renderPhotoArea(): ReactElement {
-    if (photo)
+    if (photo) {
       return (
         <PhotoPreview
           photo={photo}
@@ -59,8 +57,10 @@ export function DetectorPhotoScreen({
           onUse={() => handleUse(photo.fileName)}
         />
       );
-    if (isCameraDenied)
+    }
+    if (isCameraDenied) {
       return <CameraDenied onOpenSettings={cameraPermission.resolveDenial} />;
+    }
     return <Viewfinder isPermitted={cameraPermission.state === 'granted'} />;
   }
 

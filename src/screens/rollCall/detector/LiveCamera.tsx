@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { Icon, type IconName } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
+import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { CameraHandle } from '../../../device/DeviceAdapters';
@@ -17,27 +16,8 @@ import { useServices } from '../../../services/ServicesContext';
 import { FIXED_COLORS } from '../../../theme/colors';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { REDUCED_FONT_SCALE } from '../../../theme/typography';
+import { CameraSideButton } from './CameraSideButton';
 import { useCameraStatus } from './useCameraStatus';
-
-interface CameraSideButtonProps {
-  side: 'left' | 'right';
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-}
-
-export function CameraSideButton({
-  side,
-  ...buttonProps
-}: CameraSideButtonProps): ReactElement {
-  return (
-    <IconButton
-      {...buttonProps}
-      color="onPrimary"
-      style={[styles.sideButton, { [side]: SPACING.xxl }]}
-    />
-  );
-}
 
 interface Props {
   isActive: boolean;
@@ -185,12 +165,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
     backgroundColor: FIXED_COLORS.white,
-  },
-  sideButton: {
-    position: 'absolute',
-    bottom: 30,
-    width: 48,
-    height: 48,
-    backgroundColor: FIXED_COLORS.overlay,
   },
 });

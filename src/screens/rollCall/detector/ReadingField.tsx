@@ -52,7 +52,7 @@ export function ReadingField({ ref, text }: Props): ReactElement {
       autoComplete="off"
       selectTextOnFocus
       value={text}
-      isAlarming={isPositive}
+      hasDangerColor={isPositive}
       error={
         errorCode &&
         t(`validation.${errorCode}`, {

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { FIXED_COLORS } from '../../../theme/colors';
 import { RADII } from '../../../theme/metrics';
-import { CameraSideButton, LiveCamera } from './LiveCamera';
+import { CameraSideButton } from './CameraSideButton';
+import { LiveCamera } from './LiveCamera';
 import { useGalleryPicker } from './useGalleryPicker';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDriverQuery } from '../../../api/driver';
-import { useConfirmation } from '../../../components/ConfirmProvider';
 import { useAction } from '../../../hooks/useAction';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import {
   DETECTOR_JPEG_OPTIONS,
   saveDraftPhoto,

@@ -12,8 +12,9 @@ interface Props extends TextFieldProps {
 export function OdometerInput(props: Props): ReactElement {
   function handleBlur(): void {
     const odometerKm = parseOdometer(props.value).value;
-    if (odometerKm !== undefined)
+    if (odometerKm !== undefined) {
       props.onChangeText(formatKilometers(odometerKm));
+    }
   }
 
   return (

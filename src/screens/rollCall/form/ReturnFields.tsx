@@ -72,7 +72,7 @@ export function ReturnFields({
   const { t } = useTranslation();
   const { value: text, error, onChange } = useFormField('odometerText');
 
-  if (!onDutyTrip)
+  if (!onDutyTrip) {
     return (
       <Notice
         icon="information-outline"
@@ -80,6 +80,7 @@ export function ReturnFields({
         message={t('form.tripEnded')}
       />
     );
+  }
   return (
     <ListCard>
       <TimeField name="returnedAt" nowMs={nowMs} />

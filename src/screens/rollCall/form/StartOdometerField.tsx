@@ -34,14 +34,16 @@ export function StartOdometerField({ vehicles }: Props): ReactElement {
 
   // Another vehicle, or a newer reading of this one, replaces a suggestion but never typed text.
   const applySuggestion = useEffectEvent((suggestion: string) => {
-    if (text === '' || text === previousSuggestionRef.current)
+    if (text === '' || text === previousSuggestionRef.current) {
       onChange(suggestion);
+    }
     previousSuggestionRef.current = suggestion;
   });
 
   useEffect(() => {
-    if (suggestedText !== previousSuggestionRef.current)
+    if (suggestedText !== previousSuggestionRef.current) {
       applySuggestion(suggestedText);
+    }
   }, [suggestedText]);
 
   return (
@@ -61,7 +63,7 @@ export function StartOdometerField({ vehicles }: Props): ReactElement {
           <OdometerInput
             label={t('fields.startOdometerKm')}
             isLabelHidden
-            isAlarming={error !== undefined}
+            hasDangerColor={error !== undefined}
             textVariant="bodyStrong"
             selectTextOnFocus
             value={text}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../../../components/ConfirmProvider';
 import type { Duty } from '../../../domain/duty';
 import type { RollCallKind, Trip } from '../../../domain/models';
 import {
@@ -11,6 +10,7 @@ import {
 import type { RollCallFormValues } from '../../../domain/rollCallForm';
 import { needsReturnTimeConfirmation } from '../../../domain/trips';
 import { findVehicle } from '../../../domain/vehicles';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 /** Returns a function that has the driver confirm entries that are valid but probably mistaken. */
@@ -42,8 +42,9 @@ export function useEntryConfirmation(
     if (
       lastOdometerKm === null ||
       !isOdometerUnusual(lastOdometerKm, odometerKm)
-    )
+    ) {
       return true;
+    }
     return confirmOdometer(
       t('form.unusualOdometerTitle', { odometer: formatDistance(odometerKm) }),
       t('form.unusualOdometerMessage', {
@@ -74,8 +75,9 @@ export function useEntryConfirmation(
     trip: Trip,
     returnedAt: string | null,
   ): Promise<boolean> {
-    if (returnedAt !== null || !needsReturnTimeConfirmation(trip, Date.now()))
+    if (returnedAt !== null || !needsReturnTimeConfirmation(trip, Date.now())) {
       return true;
+    }
     return askConfirmation({
       icon: 'clock-alert-outline',
       tone: 'warning',
@@ -92,8 +94,9 @@ export function useEntryConfirmation(
     const odometerKm = parseOdometer(odometerText).value;
     const trip = duty.onDutyTrip;
     if (odometerKm === undefined) return true;
-    if (kind === 'departure')
+    if (kind === 'departure') {
       return confirmStartOdometer(vehicleId, odometerKm);
+    }
     if (kind !== 'return' || !trip) return true;
     return (
       (await confirmDistance(trip, odometerKm)) &&

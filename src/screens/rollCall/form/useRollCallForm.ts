@@ -77,8 +77,9 @@ export function useRollCallForm(
     // Send was refused and may have cleared expired entries. Check every field, and add the server's reasons.
     form.reset(draft.form);
     await form.handleSubmit(() => {})();
-    for (const { field, message } of params.fieldMessages)
+    for (const { field, message } of params.fieldMessages) {
       form.setError(field, { message });
+    }
     navigation.setParams({ fieldMessages: undefined });
   });
 

@@ -20,8 +20,9 @@ export function useRepeatRollCall(rollCall: RollCall): () => Promise<void> {
   function createRepeatDraft(): void {
     const { kind, tripId, requestId, queuedAt } = rollCall;
     const { draft } = store.getState();
-    if (draft?.isEdited && draft.kind === kind && draft.tripId === tripId)
+    if (draft?.isEdited && draft.kind === kind && draft.tripId === tripId) {
       return;
+    }
 
     store.dispatch(
       draftCreated({
@@ -45,8 +46,9 @@ export function useRepeatRollCall(rollCall: RollCall): () => Promise<void> {
   return async () => {
     createRepeatDraft();
     store.dispatch(resultDismissed(rollCall.id));
-    if (!duty || !getResumableDraft(store.getState().draft, duty))
+    if (!duty || !getResumableDraft(store.getState().draft, duty)) {
       return showTab('Home');
+    }
     await openRollCall(rollCall.kind, duty);
   };
 }

@@ -19,11 +19,11 @@ import {
   usePermissions,
 } from '../../../hooks/usePermissions';
 import type { MainScreenProps } from '../../../navigation/routes';
-import { PermissionNotice } from '../components/PermissionNotice';
 import { StepHeader } from '../components/StepHeader';
 import { useDiscardPhoto } from '../useDiscardPhoto';
 import { useDraftStep } from '../useDraftStep';
 import { DetectorCard } from './DetectorCard';
+import { PermissionNotice } from './PermissionNotice';
 import { useSendRollCall } from './useSendRollCall';
 
 /** Returns the values that the server will add to the driver's entries. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../../../components/ConfirmProvider';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppSelector } from '../../../store/hooks';
 

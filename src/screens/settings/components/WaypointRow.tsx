@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useConfirmation } from '../../../components/ConfirmProvider';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import { SPACING } from '../../../theme/metrics';
 
 interface Props {

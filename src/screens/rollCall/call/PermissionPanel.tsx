@@ -5,39 +5,13 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { CameraDeniedIllustration } from '../../../components/illustrations/CameraDeniedIllustration';
-import { Notice } from '../../../components/Notice';
 import type { PermissionName } from '../../../device/DeviceAdapters';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { getMissingPermissionKey } from '../getMissingPermissionKey';
 
 interface Props {
   missingNames: readonly PermissionName[];
   onOpenSettings: () => void;
-}
-
-function getMissingKey(
-  missingNames: readonly PermissionName[],
-): 'camera' | 'microphone' | 'both' {
-  if (missingNames.length !== 1) return 'both';
-  return missingNames.includes('camera') ? 'camera' : 'microphone';
-}
-
-/** Explains a denied call permission before Send. */
-export function PermissionNotice({
-  missingNames,
-  onOpenSettings,
-}: Props): ReactElement {
-  const { t } = useTranslation();
-  const missingKey = getMissingKey(missingNames);
-  return (
-    <Notice
-      icon={
-        missingKey === 'microphone' ? 'microphone-off' : 'video-off-outline'
-      }
-      tone="danger"
-      message={t(`permissions.call.${missingKey}`)}
-      action={{ label: t('permissions.openSettings'), onPress: onOpenSettings }}
-    />
-  );
 }
 
 /** Explains a denied call permission where the video would be. */
@@ -46,7 +20,9 @@ export function PermissionPanel({
   onOpenSettings,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const message = t(`permissions.call.${getMissingKey(missingNames)}`);
+  const message = t(
+    `permissions.call.${getMissingPermissionKey(missingNames)}`,
+  );
   useAnnouncement(message);
 
   return (
