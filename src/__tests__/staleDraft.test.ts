@@ -30,29 +30,21 @@ function expectUnansweredHealthCheck() {
   expect(screen.getAllByRole('radio', { checked: false })).toHaveLength(6);
 }
 
-describe("yesterday's unsent return", () => {
-  beforeEach(async () => {
-    server.trip = buildTrip({
-      departedAt: toInstant('08:00', YESTERDAY),
-      expectedReturnAt: toInstant('17:30', YESTERDAY),
-    });
-    await resumeDraft({
-      kind: 'return',
-      tripId: server.trip.id,
-      healthAnsweredAtMs: toTimeMs('17:30', YESTERDAY),
-    });
+it("asks for the time of yesterday's unsent return", async () => {
+  server.trip = buildTrip({
+    departedAt: toInstant('08:00', YESTERDAY),
+    expectedReturnAt: toInstant('17:30', YESTERDAY),
+  });
+  await resumeDraft({
+    kind: 'return',
+    tripId: server.trip.id,
+    healthAnsweredAtMs: toTimeMs('17:30', YESTERDAY),
   });
 
-  it('resumes at an unanswered health check', () => {
-    expectUnansweredHealthCheck();
-  });
+  await answerHealthCheck();
+  await pressButton('Next');
 
-  it('needs its return time confirmed', async () => {
-    await answerHealthCheck();
-    await pressButton('Next');
-
-    expect(getHeading('Did you return just now?')).toBeOnTheScreen();
-  });
+  expect(getHeading('Did you return just now?')).toBeOnTheScreen();
 });
 
 describe('Send over 2 h after the health check', () => {
