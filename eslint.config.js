@@ -63,7 +63,12 @@ module.exports = [
     ],
   },
   ...reactNativeConfig.map(addModuleExtension),
-  { rules: { 'no-void': ['error', { allowAsStatement: true }] } },
+  {
+    rules: {
+      curly: ['error', 'multi-line'],
+      'no-void': ['error', { allowAsStatement: true }],
+    },
+  },
   {
     files: ['**/*.{ts,tsx,mts}'],
     rules: {

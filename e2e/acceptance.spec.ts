@@ -125,7 +125,7 @@ test('Offline photo', async ({ app, phone }) => {
   await phone.updateSettings({ isOnline: false });
 
   await app.submitDetectorPhoto();
-  await expect(app.getText('Photo saved on this phone')).toBeVisible();
+  await expect(app.getText('Saved on this phone')).toBeVisible();
   await expect(app.getButton('Send')).toBeDisabled();
   expect(await phone.countPhotoFiles()).toBe(1);
 

@@ -1,6 +1,6 @@
 import { expect, test } from './harness/fixtures';
 
-const OFFLINE_BANNER = "You're offline. Your entries are saved.";
+const OFFLINE_BANNER = 'Offline. Your entries are saved.';
 
 test('a cold start without a network works from the cache', async ({
   app,
@@ -24,7 +24,7 @@ test('a cold start without a network works from the cache', async ({
   await app.submitDetails();
   await app.submitDetectorPhoto();
   await expect(app.getText('12,000 km')).toBeVisible();
-  await expect(app.getText('Photo saved on this phone')).toBeVisible();
+  await expect(app.getText('Saved on this phone')).toBeVisible();
 });
 
 test('the app recovers by itself from an unreachable server', async ({

@@ -63,8 +63,9 @@ export async function seedDatabase(config: Config, now: Date): Promise<void> {
     await replaceMissingPhotos(database, mediaStorage);
     const existingCompanies = await database.select().from(companies);
     for (const definition of SAMPLE_COMPANIES) {
-      if (existingCompanies.some(({ code }) => code === definition.code))
+      if (existingCompanies.some(({ code }) => code === definition.code)) {
         continue;
+      }
       await runTransaction(database, transaction =>
         seedCompany(transaction, mediaStorage, definition, now),
       );

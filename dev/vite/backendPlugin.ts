@@ -61,9 +61,9 @@ export function createBackendPlugin(
       );
     });
     middlewares.use((request, response, next) => {
-      if (request.url === '/video/')
+      if (request.url === '/video/') {
         sendVideoPage(serverUrl, response).catch(next);
-      else next();
+      } else next();
     });
   }
 

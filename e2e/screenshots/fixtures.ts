@@ -16,8 +16,9 @@ interface ScreenshotFixtures {
 
 async function waitUntilDrawn(page: Page): Promise<void> {
   const sheetTitles = await page.getByRole('dialog').getByRole('heading').all();
-  for (const sheetTitle of sheetTitles)
+  for (const sheetTitle of sheetTitles) {
     await expect(sheetTitle).toBeInViewport();
+  }
   await page.evaluate(() => document.fonts.ready);
 }
 

@@ -18,6 +18,12 @@ it('matches openapi.json, which "npm run generate:openapi" updates', async () =>
   expect(JSON.parse(committedJson)).toEqual(createOpenApiDocument(routes));
 });
 
+it("dates each response by the server's clock", async () => {
+  const response = await app.api.get('/health');
+
+  expect(response.headers.date).toBe(app.clock.now().toUTCString());
+});
+
 describe('errors', () => {
   it.each([
     ['malformed_request', '{"companyCode":'],

@@ -10,16 +10,14 @@ import type { AppContext } from './context.js';
 import { createVideoPageRouter } from './features/videoSessions/videoPageRouter.js';
 import { createAuthenticationMiddleware } from './http/authentication.js';
 import { handleError, handleUnknownRoute } from './http/errorHandler.js';
+import { parseJsonBody } from './http/jsonBody.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import type { Route } from './http/route.js';
 import { setSecurityHeaders } from './http/securityHeaders.js';
-import { SERVER_LIMITS } from './limits.js';
 import { routes } from './routes.js';
 
-const parseJsonBody = express.json({ limit: SERVER_LIMITS.jsonMaxBytes });
-
 export function createApp(context: AppContext): Express {
-  const { config, logger } = context;
+  const { clock, config, logger } = context;
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
   app.disable('x-powered-by');
@@ -29,6 +27,11 @@ export function createApp(context: AppContext): Express {
   // The video page sets its own security and caching headers.
   app.use('/video', createVideoPageRouter(config));
   app.use(setSecurityHeaders, disableCaching);
+  // The app corrects a wrong phone clock by this header, so it must match the clock of the records.
+  app.use((_request, response, next) => {
+    response.setHeader('Date', clock.now().toUTCString());
+    next();
+  });
   app.use(
     '/officer',
     cors({

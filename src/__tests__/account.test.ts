@@ -91,6 +91,22 @@ describe('sign-in', () => {
     expect(getHeading('Not departed')).toBeOnTheScreen();
   });
 
+  it('keeps the typed address when the server cannot send mail', async () => {
+    failRoute('POST /auth/email-code', 503, {
+      code: 'mail_unavailable',
+      message: 'The e-mail could not be sent.',
+    });
+    await enterCompanyCode();
+    await enterText('Work e-mail', 'k.sato@example.com');
+    await pressButton('Send code');
+    expect(screen.getByText('The e-mail could not be sent.')).toBeOnTheScreen();
+
+    restoreRoutes();
+    await pressButton('Retry');
+
+    expect(screen.getByText('k.sato@example.com')).toBeOnTheScreen();
+  });
+
   it('says how long to wait after a 429', async () => {
     failRoute('POST /auth/company-code', 429, {
       code: 'rate_limited',

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '../domain/time';
 import { restartApp } from '../testing/appLifecycle';
 import { advanceSeconds, flushUpdates } from '../testing/clock';
 import {
@@ -49,6 +50,15 @@ describe('the first attempt', () => {
     expect(formData.get('photo').type).toBe('image/jpeg');
     expect(formData.get('photoSource')).toBe('camera');
     expect(formData.get('capturedAt')).toBe(toInstant('08:29'));
+  });
+
+  it("corrects the capture time if the phone's clock is wrong", async () => {
+    server.clockOffsetMs = 40 * MINUTE_MS;
+
+    await launchWithDraft();
+
+    const formData = await listRequests(UPLOAD_ROUTE)[0].request.formData();
+    expect(formData.get('capturedAt')).toBe(toInstant('09:09'));
   });
 
   it('shows its progress', async () => {

@@ -31,7 +31,7 @@ import {
 } from '../testing/systemEvents';
 import { getButton, getHeading, pressButton } from '../testing/userActions';
 
-const OFFLINE_BANNER_TEXT = /You're offline/;
+const OFFLINE_BANNER_TEXT = 'Offline. Your entries are saved.';
 
 describe('an unreachable server', () => {
   it('shows the offline banner until it answers again', async () => {

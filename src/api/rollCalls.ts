@@ -15,6 +15,7 @@ import type {
 } from '../domain/models';
 import { isRollCallActive } from '../domain/rollCalls';
 import { SECOND_MS } from '../domain/time';
+import { calculateClockOffsetMs } from './clockOffset';
 import { hasErrorStatus } from './errors';
 import type { HttpClient } from './httpClient';
 import { useHttpClient } from './HttpClientContext';
@@ -35,13 +36,28 @@ export async function fetchRollCall(
   ).data;
 }
 
+interface SavedDraft {
+  photoKey: string | null;
+  clockOffsetMs: number;
+}
+
 export async function saveRollCallDraft(
   httpClient: HttpClient,
   draft: RollCallDraft,
   signal: AbortSignal,
-): Promise<RollCall> {
-  return (await httpClient.post<RollCall>('/rollcalls', draft, { signal }))
-    .data;
+): Promise<SavedDraft> {
+  const sentAtMs = Date.now();
+  const { data, headers } = await httpClient.post<RollCall>(
+    '/rollcalls',
+    draft,
+    { signal },
+  );
+  const clockOffsetMs = calculateClockOffsetMs({
+    serverDate: headers.date ?? '',
+    sentAtMs,
+    receivedAtMs: Date.now(),
+  });
+  return { photoKey: data.photoKey, clockOffsetMs };
 }
 
 /** The server refuses if an abandoned request has since replaced the entries or photo of `precondition`. */

@@ -24,7 +24,7 @@ export function Notice({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const isAlert = tone === 'danger';
-  useAnnouncement(isAlert ? message : null);
+  useAnnouncement(isAlert || tone === 'warning' ? message : null);
 
   return (
     <View

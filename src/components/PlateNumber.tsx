@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { FIXED_COLORS } from '../theme/colors';
 import { Text } from './Text';
 
+/** The largest scale at which an ordinary plate fits a list row on one line. */
+const PLATE_FONT_SCALE = 1.7;
+
 interface Props {
   plateNumber: string;
 }
@@ -13,7 +16,11 @@ export function PlateNumber({ plateNumber }: Props): ReactElement {
   return (
     <View style={styles.plate}>
       <View style={styles.border}>
-        <Text variant="secondaryStrong" style={styles.text}>
+        <Text
+          variant="secondaryStrong"
+          maxFontSizeMultiplier={PLATE_FONT_SCALE}
+          style={styles.text}
+        >
           {plateNumber}
         </Text>
       </View>

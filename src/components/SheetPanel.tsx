@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -17,6 +17,8 @@ import { Text } from './Text';
 export interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
+  /** Called once the opening animation has ended. */
+  onOpened?: () => void;
   title: string;
   /** Shown above the title. */
   illustration?: ReactNode;
@@ -47,6 +49,7 @@ function SheetHandle(): ReactElement {
 export function SheetPanel({
   isOpen,
   onClose,
+  onOpened,
   title,
   illustration,
   children,
@@ -63,6 +66,12 @@ export function SheetPanel({
   useEffect(() => {
     if (!isOpen) sheetRef.current?.close();
   }, [isOpen]);
+
+  /** A press that is meant to hide the keyboard must not discard the typed text. */
+  function handleBackdropPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
 
   return (
     <View
@@ -82,7 +91,7 @@ export function SheetPanel({
           role="button"
           aria-label={t('common.close')}
           disabled={!isOpen}
-          onPress={onClose}
+          onPress={handleBackdropPress}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
@@ -100,6 +109,7 @@ export function SheetPanel({
         enablePanDownToClose
         keyboardBlurBehavior="restore"
         topInset={insets.top + SPACING.xl}
+        onChange={index => index === 0 && onOpened?.()}
         onClose={isOpen ? onClose : undefined}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -1,8 +1,10 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import {
+  type ComponentType,
   type ReactElement,
   type ReactNode,
   type Ref,
+  type RefAttributes,
   useRef,
   useState,
 } from 'react';
@@ -28,6 +30,11 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { useScrollContent } from './ScrollContentContext';
 import { Text } from './Text';
+
+/** The library forwards its ref to a TextInput, but declares gesture-handler's wrapper type. */
+const SheetTextInput = BottomSheetTextInput as ComponentType<
+  TextInputProps & RefAttributes<TextInput>
+>;
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
@@ -100,6 +107,7 @@ export function TextField({
     [color, fontFamily, fontScale].join(),
   );
 
+  const Input = isInSheet ? SheetTextInput : TextInput;
   const inputProps: TextInputProps = {
     'aria-label': label,
     defaultValue: stableDefaultValue,
@@ -144,11 +152,7 @@ export function TextField({
         ]}
       >
         {icon && <Icon name={icon} color="textSecondary" />}
-        {isInSheet ? (
-          <BottomSheetTextInput {...inputProps} />
-        ) : (
-          <TextInput ref={ref} {...inputProps} />
-        )}
+        <Input ref={ref} {...inputProps} />
         {unit !== undefined && (
           <Text
             variant="secondaryStrong"

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type Ref, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { LIMITS } from '../domain/models';
 import { countCharacters } from '../domain/text';
@@ -28,7 +28,8 @@ function WaypointForm({
   submitLabel,
   isSaving = false,
   onSubmit,
-}: WaypointFormProps): ReactElement {
+  inputRef,
+}: WaypointFormProps & { inputRef: Ref<TextInput> }): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { waypoint: initialWaypoint } });
   const { field, fieldState } = useController({
@@ -56,7 +57,7 @@ function WaypointForm({
         isInSheet
         icon="map-marker-outline"
         placeholder={t('waypoints.placeholder')}
-        autoFocus={suggestions.length === 0}
+        ref={inputRef}
         returnKeyType="done"
         text={field.value}
         maxCharacterCount={LIMITS.waypointMaxLength}
@@ -98,9 +99,20 @@ export function WaypointSheet({
   title,
   ...formProps
 }: Props): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+
+  function handleOpened(): void {
+    if (formProps.suggestions.length === 0) inputRef.current?.focus();
+  }
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
-      <WaypointForm {...formProps} />
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onOpened={handleOpened}
+      title={title}
+    >
+      <WaypointForm {...formProps} inputRef={inputRef} />
     </Sheet>
   );
 }

@@ -68,15 +68,13 @@ export interface WebViewProps {
 }
 
 export interface AppearanceAdapter {
-  /** Applies the app's appearance setting to system dialogs, the keyboard and the navigation bar. */
+  /** Applies the app's appearance setting to system dialogs and bars. */
   setColorScheme(preference: 'light' | 'dark' | 'system'): void;
 }
 
 export interface DateTimePickerOptions {
   mode: 'datetime' | 'time';
   value: Date;
-  minimumDate?: Date;
-  maximumDate?: Date;
   locale: string;
   colorScheme: 'light' | 'dark';
 }

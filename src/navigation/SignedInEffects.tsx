@@ -7,6 +7,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useReminderPresses } from '../hooks/useReminderPresses';
 import { useReminderSchedule } from '../hooks/useReminderSchedule';
+import { useRequestAnnouncements } from '../hooks/useRequestAnnouncements';
 
 /** Runs the hooks that apply whichever screen is showing. */
 export function SignedInEffects(): null {
@@ -17,5 +18,6 @@ export function SignedInEffects(): null {
   useLanguageSync();
   useReminderSchedule();
   useReminderPresses();
+  useRequestAnnouncements();
   return null;
 }

@@ -53,12 +53,12 @@ export function createRollCallSender(
       );
     }
 
-    const savedRollCall = await saveRollCallDraft(
+    const savedDraft = await saveRollCallDraft(
       httpClient,
       rollCallDraft,
       signal,
     );
-    if (savedRollCall.photoKey !== draft.photo.photoKey) {
+    if (savedDraft.photoKey !== draft.photo.photoKey) {
       // The server has purged an old draft's photo, or a replaced upload arrived last.
       store.dispatch(
         photoAccepted({ rollCallId: draft.id, fileName: draft.photo.fileName }),

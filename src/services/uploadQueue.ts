@@ -5,7 +5,7 @@ import { saveRollCallDraft, uploadRollCallPhoto } from '../api/rollCalls';
 import type { Unsubscribe } from '../device/DeviceAdapters';
 import { type DraftPhoto, toRollCallDraft } from '../domain/draft';
 import type { RollCallDraft } from '../domain/models';
-import { SECOND_MS } from '../domain/time';
+import { SECOND_MS, toIsoString } from '../domain/time';
 import { photoDiscarded, photoUploaded } from '../store/draftSlice';
 import {
   type PendingUpload,
@@ -74,11 +74,17 @@ export function createUploadQueue({
     }
 
     store.dispatch(uploadProgressChanged(0));
-    await saveRollCallDraft(httpClient, rollCallDraft, signal);
+    const { clockOffsetMs } = await saveRollCallDraft(
+      httpClient,
+      rollCallDraft,
+      signal,
+    );
+    // The capture time enters the record, so it is converted from the phone's clock to the server's.
+    const capturedAtMs = Date.parse(photo.capturedAt) + clockOffsetMs;
 
     const formData = new FormData();
     formData.append('photoSource', photo.source);
-    formData.append('capturedAt', photo.capturedAt);
+    formData.append('capturedAt', toIsoString(capturedAtMs));
     await device.photoFiles.appendPhoto(formData, 'photo', fileName);
     const photoKey = await uploadRollCallPhoto(httpClient, {
       rollCallId,

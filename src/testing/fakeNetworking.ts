@@ -93,6 +93,7 @@ async function deliverResponse(
   if (!pendingRequests.has(requestId)) return;
   const headers = {
     'content-type': response.headers.get('content-type') ?? '',
+    date: new Date(Date.now() + server.clockOffsetMs).toUTCString(),
   };
   DeviceEventEmitter.emit('didReceiveNetworkResponse', [
     requestId,

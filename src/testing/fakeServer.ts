@@ -22,6 +22,8 @@ export type Route = `${'GET' | 'POST' | 'PUT'} /${string}`;
 function createServerState() {
   return {
     isReachable: true,
+    /** The server's time minus the phone's. */
+    clockOffsetMs: 0,
     /** False by default, so that a test passes by polling alone. */
     acceptsSockets: false,
     /** The only valid bearer token. */

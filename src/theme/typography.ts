@@ -29,8 +29,8 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+const LARGE_VARIANTS: TextVariant[] = ['display', 'title', 'subtitle'];
+
 export function getMaxFontScale(variant: TextVariant): number {
-  return variant === 'display' || variant === 'title'
-    ? REDUCED_FONT_SCALE
-    : MAX_FONT_SCALE;
+  return LARGE_VARIANTS.includes(variant) ? REDUCED_FONT_SCALE : MAX_FONT_SCALE;
 }

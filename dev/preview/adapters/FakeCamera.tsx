@@ -26,12 +26,13 @@ export function FakeCamera({
 
   const startCamera = useEffectEvent(() => {
     if (isRunning) onStarted({ hasTorch: true });
-    else
+    else {
       onError(
         new Error(
           `Cannot start the camera: permissionStatus=${permissionStatus}`,
         ),
       );
+    }
   });
   useEffect(() => {
     if (isActive) startCamera();

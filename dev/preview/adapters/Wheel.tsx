@@ -60,8 +60,9 @@ export function Wheel({
     if (
       Math.abs(event.clientY - pointerPosition.current.startY) >
       DRAG_THRESHOLD_PX
-    )
+    ) {
       return;
+    }
     const { top, height } = event.currentTarget.getBoundingClientRect();
     scrollRows(event.clientY - top - height / 2);
   }

@@ -21,8 +21,6 @@ function addSteps(value: Date, unit: WheelUnit, stepCount: number): Date {
 export function WheelPicker({
   mode,
   value,
-  minimumDate,
-  maximumDate,
   locale,
   colorScheme,
   onChange,
@@ -31,15 +29,8 @@ export function WheelPicker({
   const units: WheelUnit[] =
     mode === 'datetime' ? ['day', 'hour', 'minute'] : ['hour', 'minute'];
 
-  function clampDate(date: Date): Date {
-    if (minimumDate && date < minimumDate) return minimumDate;
-    if (maximumDate && date > maximumDate) return maximumDate;
-    return date;
-  }
-
   function formatRow(date: Date, unit: WheelUnit): string {
     if (unit !== 'day') return String(moment(date).get(unit)).padStart(2, '0');
-    if (!moment(date).isSame(clampDate(date), 'day')) return '';
     if (moment().isSame(date, 'day')) return labels.today;
     return date.toLocaleDateString(locale, {
       month: 'short',
@@ -59,9 +50,7 @@ export function WheelPicker({
           getRowText={stepCount =>
             formatRow(addSteps(value, unit, stepCount), unit)
           }
-          onStep={stepCount =>
-            onChange(clampDate(addSteps(value, unit, stepCount)))
-          }
+          onStep={stepCount => onChange(addSteps(value, unit, stepCount))}
         />
       ))}
     </div>

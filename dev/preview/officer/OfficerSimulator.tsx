@@ -32,8 +32,9 @@ export function OfficerSimulator(): ReactElement {
   const rollCall =
     rollCalls.find(({ status }) => status === 'in_session') ?? rollCalls[0];
 
-  if (!isLeaderTab)
+  if (!isLeaderTab) {
     return <IdleStatus text="Another tab is taking roll calls." />;
+  }
   if (rollCall?.status === 'in_session') {
     return <OfficerCall key={rollCall.id} rollCall={rollCall} />;
   }

@@ -20,7 +20,8 @@ export async function fetchDevResource<Name extends keyof DevApiResponses>(
   name: Name,
 ): Promise<DevApiResponses[Name]> {
   const response = await fetch(`${DEV_API_PATH}/${name}`);
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`GET ${response.url} returned status=${response.status}`);
+  }
   return (await response.json()) as DevApiResponses[Name];
 }

@@ -20,9 +20,9 @@ function createVideoTracks(
   const stream = canvas.captureStream();
   // requestAnimationFrame does not run in a hidden frame or a background tab.
   const intervalId = pageWindow.setInterval(() => {
-    if (stream.active)
+    if (stream.active) {
       drawVideoFrame(context, scene, pageWindow.performance.now() / 1000);
-    else pageWindow.clearInterval(intervalId);
+    } else pageWindow.clearInterval(intervalId);
   }, FRAME_INTERVAL_MS);
   // This hint makes the encoder drop frames instead of blurring the drawing.
   return stream

@@ -24,7 +24,7 @@ export const ERROR_CATALOG = {
   sign_in_code_expired: {
     status: 400,
     en: 'That code is no longer valid. Request a new one.',
-    ja: 'この確認コードは無効になりました。コードを再送してください。',
+    ja: 'この確認コードは無効になりました。コードを再送信してください。',
   },
   photo_invalid: {
     status: 400,
@@ -49,7 +49,7 @@ export const ERROR_CATALOG = {
   gallery_photo_not_allowed: {
     status: 403,
     en: 'Your company does not accept gallery photos. Use the camera.',
-    ja: 'この会社ではギャラリーの写真を使用できません。カメラで撮影してください。',
+    ja: 'この会社ではアルバムの写真を使用できません。カメラで撮影してください。',
   },
   own_roll_call: {
     status: 403,

@@ -10,7 +10,7 @@ export const FIELD_MESSAGES = {
     ja: '使用できない文字が含まれています。',
   },
   companyCodeFormat: {
-    en: `Enter ${LIMITS.companyCodeMinLength} to ${LIMITS.companyCodeMaxLength} letters and digits.`,
+    en: `Enter ${LIMITS.companyCodeMinLength} to ${LIMITS.companyCodeMaxLength} letters and numbers.`,
     ja: `英数字${LIMITS.companyCodeMinLength}〜${LIMITS.companyCodeMaxLength}文字で入力してください。`,
   },
   emailFormat: {

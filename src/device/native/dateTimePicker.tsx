@@ -10,14 +10,6 @@ import type {
   InlinePickerProps,
 } from '../DeviceAdapters';
 
-type DateRange = Pick<DateTimePickerOptions, 'minimumDate' | 'maximumDate'>;
-
-/** The library throws if minimumDate is after maximumDate, which an incorrect clock can cause. */
-function getValidRange({ minimumDate, maximumDate }: DateRange): DateRange {
-  const isInverted = minimumDate && maximumDate && minimumDate > maximumDate;
-  return isInverted ? {} : { minimumDate, maximumDate };
-}
-
 function truncateToMinute(date: Date): Date {
   return moment(date).startOf('minute').toDate();
 }
@@ -26,7 +18,6 @@ function InlinePicker(props: InlinePickerProps): ReactElement {
   const { mode, value, locale, colorScheme, onChange } = props;
   return (
     <DateTimePicker
-      {...getValidRange(props)}
       style={styles.picker}
       display="spinner"
       mode={mode}
@@ -42,11 +33,9 @@ function InlinePicker(props: InlinePickerProps): ReactElement {
 function openSystemDialog(
   mode: 'date' | 'time',
   value: Date,
-  range: DateRange = {},
 ): Promise<Date | null> {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
-      ...range,
       mode,
       value,
       is24Hour: true,
@@ -63,7 +52,7 @@ async function openDialog(
 ): Promise<Date | null> {
   const date =
     options.mode === 'datetime'
-      ? await openSystemDialog('date', options.value, getValidRange(options))
+      ? await openSystemDialog('date', options.value)
       : options.value;
   return date ? openSystemDialog('time', date) : null;
 }

@@ -6,10 +6,7 @@ import { useCompanyLookupMutation } from '../../api/auth';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { Logo } from '../../components/illustrations/Logo';
-import {
-  WELCOME_ASPECT_RATIO,
-  WelcomeIllustration,
-} from '../../components/illustrations/WelcomeIllustration';
+import { WelcomeIllustration } from '../../components/illustrations/WelcomeIllustration';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -19,7 +16,6 @@ import {
   isValidCompanyCode,
   normalizeCompanyCode,
 } from '../../domain/credentials';
-import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { AuthScreenProps } from '../../navigation/routes';
 import { companySelected } from '../../store/accountSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -33,7 +29,6 @@ export function CompanyCodeScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const company = useAppSelector(state => state.account.company);
-  const isCompactHeight = useIsCompactHeight();
   const companyLookup = useCompanyLookupMutation();
 
   const { fieldProps, submitForm, isSubmitting } = useSingleFieldForm({
@@ -60,15 +55,8 @@ export function CompanyCodeScreen({
           </Row>
           <LanguageToggle />
         </Row>
-        <View aria-hidden style={styles.illustration}>
-          <View
-            style={[
-              styles.illustrationCanvas,
-              isCompactHeight && styles.croppedCanvas,
-            ]}
-          >
-            <WelcomeIllustration />
-          </View>
+        <View style={styles.illustration}>
+          <WelcomeIllustration />
         </View>
         <Text role="heading" variant="title">
           {t('auth.welcomeTitle')}
@@ -110,8 +98,6 @@ export function CompanyCodeScreen({
 
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.xs },
-  illustration: { marginHorizontal: -SPACING.lg, marginTop: SPACING.sm },
-  illustrationCanvas: { width: '100%', aspectRatio: WELCOME_ASPECT_RATIO },
-  croppedCanvas: { aspectRatio: 390 / 124 },
+  illustration: { marginHorizontal: -SPACING.lg },
   input: { letterSpacing: 1.5 },
 });

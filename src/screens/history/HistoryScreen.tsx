@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TabHeader } from '../../components/TabHeader';
 import { isRollCallRetained } from '../../domain/rollCalls';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
 import { HistoryList } from './components/HistoryList';
 import { HistorySkeleton } from './components/HistorySkeleton';
@@ -19,6 +20,7 @@ import { MonthPicker } from './components/MonthPicker';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
   const nowMs = useNow();
   const [month, setMonth] = useState<string | null>(null);
   const driverQuery = useDriverQuery();
@@ -43,15 +45,19 @@ export function HistoryScreen(): ReactElement {
         />
       );
     }
-    if (hasNoRecords) {
+    if (rollCalls.length === 0) {
       return (
         <ScrollContent
           refreshControl={<PullToRefresh queries={[historyQuery]} />}
         >
           <EmptyState
             illustration={<EmptyHistoryIllustration />}
-            title={t('history.emptyTitle')}
-            message={t('history.emptyMessage')}
+            title={t(month ? 'history.emptyMonthTitle' : 'history.emptyTitle')}
+            message={
+              month
+                ? t('history.emptyMonth', { month: formatMonth(month) })
+                : t('history.emptyMessage')
+            }
           />
         </ScrollContent>
       );

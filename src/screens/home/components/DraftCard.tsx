@@ -15,6 +15,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { draftDiscarded } from '../../../store/draftSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../theme/metrics';
+import { REDUCED_FONT_SCALE } from '../../../theme/typography';
 
 const THUMBNAIL_SIZE = 48;
 
@@ -46,12 +47,16 @@ export function DraftCard({ draft, onContinue }: Props): ReactElement {
           <IconTile icon="pencil-outline" tone="accent" size={THUMBNAIL_SIZE} />
         )}
         <View style={styles.text}>
-          <Text variant="bodyStrong">
+          <Text maxFontSizeMultiplier={REDUCED_FONT_SCALE} variant="bodyStrong">
             {t('draft.notSent', {
               rollCall: t(`rollCall.title.${draft.kind}`),
             })}
           </Text>
-          <Text variant="secondary" color="textSecondary">
+          <Text
+            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+            variant="secondary"
+            color="textSecondary"
+          >
             {t(
               isUploadPending && !isOnline
                 ? 'draft.uploadsLater'

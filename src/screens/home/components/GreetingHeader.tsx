@@ -7,6 +7,7 @@ import { Logo } from '../../../components/illustrations/Logo';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../theme/metrics';
+import { REDUCED_FONT_SCALE } from '../../../theme/typography';
 
 interface Props {
   name: string;
@@ -25,10 +26,18 @@ export function GreetingHeader({ name, nowMs }: Props): ReactElement {
     <Row gap="md" style={styles.header}>
       <Avatar name={name} />
       <View style={styles.text}>
-        <Text variant="secondary" color="textSecondary">
+        <Text
+          maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+          variant="secondary"
+          color="textSecondary"
+        >
           {t(`home.greeting.${getDayPeriod(nowMs)}`)}
         </Text>
-        <Text variant="heading" numberOfLines={2}>
+        <Text
+          maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+          variant="heading"
+          numberOfLines={2}
+        >
           {t('home.name', { name })}
         </Text>
       </View>

@@ -58,8 +58,8 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   icon: {
-    width: 56,
-    height: 56,
+    width: 48,
+    height: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

@@ -26,7 +26,9 @@ export function ConnectionPanel({ state, onRetry }: Props): ReactElement {
   const hasFailed = state === 'failed' || (state === 'ended' && isSlow);
   const isFallbackShown = hasFailed || isSlow;
   const title = t(`call.state.${hasFailed ? 'failed' : state}`);
-  useAnnouncement(isFallbackShown ? t('call.phoneFallback') : title);
+  useAnnouncement(
+    isFallbackShown ? `${title} ${t('call.phoneFallback')}` : title,
+  );
 
   useEffect(() => {
     const timer = setTimeout(() => setIsSlow(true), PHONE_FALLBACK_DELAY_MS);

@@ -105,7 +105,7 @@ export function InSessionView({ rollCall }: Props): ReactElement {
           )}
         </ScrollView>
       )}
-      {state !== 'permission_denied' && (
+      {state !== 'permission_denied' && state !== 'failed' && (
         <CallControls
           isMuted={videoCall.isMuted}
           onToggleMute={videoCall.toggleMute}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAppSelector } from '../../../store/hooks';
 
@@ -11,6 +12,7 @@ export function UploadBadge(): ReactElement {
   const isOnline = useIsOnline();
   const pendingUpload = useAppSelector(state => state.pendingUpload);
   const percent = useAppSelector(state => state.uploadProgress);
+  useAnnouncement(pendingUpload ? null : t('upload.done'));
 
   if (!pendingUpload) {
     return (

@@ -24,9 +24,10 @@ import { Viewfinder } from './Viewfinder';
 function getMissingEntry({
   photo,
   readingText,
-}: Draft): 'both' | 'photo' | 'acceptance' | 'reading' {
+}: Draft): 'both' | 'photo' | 'acceptance' | 'reading' | 'validReading' {
   if (!photo) return parseReading(readingText).error ? 'both' : 'photo';
-  return photo.isAccepted ? 'reading' : 'acceptance';
+  if (!photo.isAccepted) return 'acceptance';
+  return readingText === '' ? 'reading' : 'validReading';
 }
 
 export function DetectorPhotoScreen({
