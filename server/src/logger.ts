@@ -1,15 +1,19 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 import {
+  destination as createDestination,
   pino,
   type DestinationStream,
   type LevelWithSilent,
   type Logger,
 } from 'pino';
 
+/** Batches the lines of many requests into one write. Pino also flushes when the process exits. */
+const BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 200 };
+
 export function createLogger(
   level: LevelWithSilent,
-  destination?: DestinationStream,
+  destination: DestinationStream = createDestination(BUFFER_OPTIONS),
 ): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

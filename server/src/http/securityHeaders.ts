@@ -2,7 +2,7 @@ import helmet from 'helmet';
 
 /**
  * The API serves no documents, so it omits the headers that apply only to them. Helmet's defaults
- * would add about 480 bytes to every poll.
+ * would add 455 bytes to every poll.
  */
 export const setSecurityHeaders = helmet({
   contentSecurityPolicy: {

@@ -4,6 +4,9 @@ import { SERVER_LIMITS } from '../../limits.js';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
+// Each photo is decoded once, so the cache of libvips would only hold memory.
+sharp.cache(false);
+
 /** Decodes the upload, applies its orientation and drops EXIF, which can hold a home's location. */
 export async function reencodePhoto(upload: Buffer): Promise<Buffer> {
   // Checked before sharp, so that an upload never reaches the decoders of other formats.
