@@ -39,7 +39,7 @@ function createViteLogger(): Logger {
 }
 
 async function startPreview(backend: Backend): Promise<void> {
-  // Signing in once per process keeps reloads and further tabs clear of the sign-in rate limits.
+  // Signs in once per process, so that reloads and further tabs do not reach the sign-in rate limits.
   const officerTokens = await Promise.all(
     SAMPLE_COMPANIES.map(company => requestOfficerToken(backend, company)),
   );

@@ -19,7 +19,7 @@ test.describe('after a 401', () => {
     ]);
   });
 
-  test('another driver inherits nothing', async ({ app, phone }) => {
+  test("another driver's sign-in deletes the draft", async ({ app, phone }) => {
     await app.signIn(OTHER_DRIVER.email);
 
     await expect(app.getButton('Departure roll call')).toBeVisible();

@@ -41,7 +41,7 @@ panelTest(
   },
 );
 
-test("a driver's day runs in a phone-sized window, with an unseen officer", async ({
+test("a driver's day runs in a phone-sized window, with a hidden officer", async ({
   app,
   phone,
   company,

@@ -33,7 +33,7 @@ test('the seeded driver has not departed', async () => {
   expect(dutyStatus).toBe('not_departed');
 });
 
-test('the seeded default vehicle stands at 12,000 km', async () => {
+test('the seeded default vehicle has lastOdometerKm=12000', async () => {
   const { defaultVehicleId } = await unwrapResponse(api.GET('/me'));
   const { items: vehicles } = await unwrapResponse(api.GET('/vehicles'));
 

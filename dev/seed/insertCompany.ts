@@ -12,7 +12,7 @@ import {
 import { normalizePlateNumber } from '../../server/src/features/vehicles/plateNumber';
 import type { CompanyDefinition } from './sampleCompanies';
 
-export interface CompanyRows {
+interface CompanyRows {
   company: CompanyRow;
   manager: OfficerRow;
   vehicles: VehicleRow[];

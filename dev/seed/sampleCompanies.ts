@@ -1,4 +1,4 @@
-export interface AccountDefinition {
+interface AccountDefinition {
   email: string;
   displayName: string;
 }

@@ -13,13 +13,13 @@ const DEPARTURE_MINUTE_OF_DAY = 8 * 60;
 const EXPECTED_RETURN_MINUTE_OF_DAY = 17 * 60 + 30;
 const WEEKEND_DAYS = [0, 6];
 
-const USUAL_ROUTE = { waypoints: ['川崎倉庫', '鶴見'], distanceKm: 58 };
+const DEFAULT_ROUTE = { waypoints: ['川崎倉庫', '鶴見'], distanceKm: 58 };
 const ROUTES = [
-  USUAL_ROUTE,
+  DEFAULT_ROUTE,
   { waypoints: ['川崎倉庫', '幕張', '船橋'], distanceKm: 132 },
   { waypoints: ['大井町', '五反田'], distanceKm: 31 },
   { waypoints: ['川崎倉庫', '新横浜', '港北'], distanceKm: 84 },
-  USUAL_ROUTE,
+  DEFAULT_ROUTE,
   { waypoints: ['厚木工場', '小田原'], distanceKm: 168 },
   { waypoints: ['立川', '府中'], distanceKm: 96 },
 ];
@@ -48,7 +48,7 @@ export function addSampleHistory(
 
   listPastWeekdays(now, dayCount).forEach((startOfDay, tripIndex) => {
     const { waypoints, distanceKm } =
-      ROUTES[tripIndex % ROUTES.length] ?? USUAL_ROUTE;
+      ROUTES[tripIndex % ROUTES.length] ?? DEFAULT_ROUTE;
     const expectedReturnAt = addMinutes(
       startOfDay,
       EXPECTED_RETURN_MINUTE_OF_DAY,

@@ -7,7 +7,7 @@ import type {
 } from './recordRows';
 
 /** Adds the records of one working day, given that day's ordinary trip. */
-export type TripScenario = (history: HistoryBuilder, trip: TripValues) => void;
+type TripScenario = (history: HistoryBuilder, trip: TripValues) => void;
 
 type RequestOutcome = Pick<
   DriverRequestValues,

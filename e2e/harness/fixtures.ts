@@ -35,7 +35,6 @@ export const test = baseTest.extend<TestFixtures, { stack: TestStack }>({
     stack.clock.setTime(START_TIME);
     stack.smtpServer.clearEmails();
     const company = await createTestCompany(stack, companyOverrides);
-    stack.simulatorTokens[0] = company.officerToken;
     await provide(company);
   },
   officer: ({ company }, provide) => provide(company.officer),

@@ -31,7 +31,6 @@ export interface TestCompany {
   /** The first driver of the roster, already signed in. */
   driver: { id: string; email: string; token: string; api: ApiClient };
   officer: TestOfficer;
-  officerToken: string;
   /** Inserts past records of `driver`. */
   addHistory(addRecords: (history: HistoryBuilder) => void): Promise<void>;
   /** Puts `driver` on duty since 07:00 at 12,000 km, expected back at 17:30. */
@@ -40,6 +39,7 @@ export interface TestCompany {
   addReturnedTrip(trip: { daysAgo: number; distanceKm: number }): Promise<void>;
 }
 
+/** Inserts a company and makes it the only one that OfficerSimulator serves. */
 export async function createTestCompany(
   stack: TestStack,
   overrides: Partial<CompanyDefinition> = {},
@@ -74,6 +74,7 @@ export async function createTestCompany(
     { officerId: manager.id },
     START_TIME,
   );
+  stack.simulatorTokens[0] = officerToken;
 
   const addHistory: TestCompany['addHistory'] = async addRecords => {
     const history = new HistoryBuilder(owners);
@@ -94,7 +95,6 @@ export async function createTestCompany(
       api: createApiClient(stack.serverUrl, driverToken),
     },
     officer: new TestOfficer(stack.serverUrl, officerToken),
-    officerToken,
     addHistory,
     addOnDutyTrip: () =>
       addHistory(history =>

@@ -7,7 +7,7 @@ import {
 } from './runCommand.mts';
 import type { PlatformName } from './runCommand.mts';
 
-export interface ReleaseBundle {
+interface ReleaseBundle {
   /** Relative to PROJECT_DIRECTORY. */
   modulePaths: string[];
   bytecodeBytes: number;

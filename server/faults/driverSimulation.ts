@@ -6,7 +6,7 @@ import { finishRollCall, sendRollCall } from './rollCallSteps.js';
 const POSITIVE_READING_MG_L = 0.15;
 const INITIAL_ODOMETER_KM = 12_000;
 
-export interface AcknowledgedRollCall {
+interface AcknowledgedRollCall {
   /** The fields that the server must return from now on. */
   record: {
     id: string;
@@ -20,7 +20,7 @@ export interface AcknowledgedRollCall {
   photo: Buffer;
 }
 
-export interface AcknowledgedTrip {
+interface AcknowledgedTrip {
   id: string | null;
   driverId: string;
   status: 'on_duty' | 'returned';
@@ -29,7 +29,7 @@ export interface AcknowledgedTrip {
   distanceKm: number | null;
 }
 
-/** Alternates departures and returns, and keeps its own account of what the server acknowledged. */
+/** Alternates departures and returns, and records what the server acknowledged. */
 export class DriverSimulation {
   readonly rollCalls: AcknowledgedRollCall[] = [];
   readonly trips: AcknowledgedTrip[] = [];

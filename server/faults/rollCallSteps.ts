@@ -63,8 +63,10 @@ export async function sendRollCall(
   let photoKey = await uploadPhoto(scenario, draft, form);
 
   while (true) {
-    const saved = await sendUntilAcknowledged(() => scenario.saveDraft(draft));
-    if (saved.photoKey !== photoKey) {
+    const savedDraft = await sendUntilAcknowledged(() =>
+      scenario.saveDraft(draft),
+    );
+    if (savedDraft.photoKey !== photoKey) {
       photoKey = await uploadPhoto(scenario, draft, form);
       continue;
     }

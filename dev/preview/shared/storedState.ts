@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import type { Unsubscribe } from '../../../src/device/DeviceAdapters';
 
-export interface StoredState<State> {
+interface StoredState<State> {
   getState(): State;
   updateState(changes: Partial<State>): void;
   subscribe(

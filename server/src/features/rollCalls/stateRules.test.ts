@@ -6,7 +6,7 @@ import { createTestApp } from '../../../test/testApp.js';
 
 const app = await createTestApp();
 
-/** The specification's state rules for one driver, independent of the implementation. */
+/** The state rules for one driver, independent of the implementation. */
 interface Model {
   /** Oldest first. */
   rollCalls: {
