@@ -61,7 +61,7 @@ export function renderDetectorSvg({
     <circle cx="480" cy="980" r="538" fill="none" stroke="#3A465A" stroke-width="12"/>
     <path d="M-20 900l320-50h360l320 50v130l-300 60-90 240H370l-90-240-300-60z" fill="#111823"/>
   </g>
-  <g transform="rotate(${tiltDegrees} 480 640)">
+  <g transform="translate(0 64) rotate(${tiltDegrees} 480 640)">
     <path d="M400 1040q-20 130 110 190l40 140h330l-70-220q20-130-60-260l-120-40z" fill="#E2AC86"/>
     <rect x="428" y="236" width="104" height="120" rx="24" fill="#C5D0DF"/>
     <rect x="446" y="250" width="68" height="14" rx="7" fill="#66768F"/>

@@ -4,12 +4,12 @@ test.use({ companyOverrides: { allowGalleryPhoto: true } });
 
 test('detector photo', async ({ app, phone, captureScreen }) => {
   const { detector, fields, upload } = app.texts;
-  await phone.updateSettings({ detectorReadingMgL: 0.12 });
   await phone.launchSignedIn();
   await app.startDeparture();
   await app.getButton(detector.torchOn).waitFor();
   await captureScreen('detector-1-camera');
 
+  await phone.updateSettings({ detectorReadingMgL: 0.12 });
   await app.pressButton(detector.shutter);
   await app.getButton(detector.use).waitFor();
   await app.getField(fields.reading).fill('0.12');

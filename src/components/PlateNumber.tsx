@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { preventHyphenBreaks } from '../domain/text';
 import { FIXED_COLORS } from '../theme/colors';
 import { Text } from './Text';
 
 /** The largest scale at which an ordinary plate fits a list row on one line. */
 const PLATE_FONT_SCALE = 1.7;
+const MAX_STANDARD_PLATE_LENGTH = 16;
 
 interface Props {
   plateNumber: string;
@@ -13,6 +15,7 @@ interface Props {
 
 /** Drawn as a Japanese private-use plate: green characters on white. */
 export function PlateNumber({ plateNumber }: Props): ReactElement {
+  const canWrap = plateNumber.length > MAX_STANDARD_PLATE_LENGTH;
   return (
     <View style={styles.plate}>
       <View style={styles.border}>
@@ -21,7 +24,7 @@ export function PlateNumber({ plateNumber }: Props): ReactElement {
           maxFontSizeMultiplier={PLATE_FONT_SCALE}
           style={styles.text}
         >
-          {plateNumber}
+          {canWrap ? preventHyphenBreaks(plateNumber) : plateNumber}
         </Text>
       </View>
     </View>

@@ -106,6 +106,8 @@ export function SheetPanel({
         handleComponent={SheetHandle}
         // A picker wheel inside the sheet needs the vertical drag.
         enableContentPanningGesture={false}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose
         keyboardBlurBehavior="restore"
         topInset={insets.top + SPACING.xl}

@@ -58,9 +58,22 @@ export function SkeletonBlock({
   );
 }
 
-export function SkeletonRows({ rowCount }: { rowCount: number }): ReactElement {
+interface SkeletonRowsProps {
+  rowCount: number;
+  hasHeader?: boolean;
+}
+
+export function SkeletonRows({
+  rowCount,
+  hasHeader = false,
+}: SkeletonRowsProps): ReactElement {
   return (
     <ListCard>
+      {hasHeader && (
+        <Row style={styles.header}>
+          <SkeletonBlock width={80} height={14} />
+        </Row>
+      )}
       {Array.from({ length: rowCount }, (_, index) => (
         <Row key={index} gap="md" style={styles.row}>
           <SkeletonBlock width={SIZES.iconTile} height={SIZES.iconTile} />
@@ -82,6 +95,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     overflow: 'hidden',
   },
+  header: { height: SIZES.touchTarget },
   row: { height: 65 },
   lines: { flex: 1, gap: SPACING.sm },
 });

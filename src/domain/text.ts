@@ -12,3 +12,8 @@ export function normalizeWidth(text: string): string {
 export function normalizeNumberText(text: string): string {
   return normalizeWidth(text).replaceAll('。', '.').replaceAll('、', ',');
 }
+
+/** Adds a word joiner after each hyphen, because Figtree has no non-breaking hyphen. For display only. */
+export function preventHyphenBreaks(text: string): string {
+  return text.replaceAll('-', '-\u2060');
+}

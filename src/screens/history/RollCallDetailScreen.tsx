@@ -13,11 +13,12 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import type { RollCall } from '../../domain/models';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { MainScreenProps } from '../../navigation/routes';
-import { SPACING } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
 import { RecordPhotoCard } from './components/RecordPhotoCard';
 import { RecordTimeline } from './components/RecordTimeline';
 
@@ -64,6 +65,13 @@ function RollCallDetail({ rollCall }: { rollCall: RollCall }): ReactElement {
   );
 }
 
+const RECORD_SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={220} borderRadius={RADII.card} />
+    <SkeletonBlock height={340} borderRadius={RADII.card} />
+  </Skeleton>
+);
+
 export function RollCallDetailScreen({
   route,
 }: MainScreenProps<'RollCallDetail'>): ReactElement {
@@ -77,7 +85,7 @@ export function RollCallDetailScreen({
       {rollCall ? (
         <RollCallDetail rollCall={rollCall} />
       ) : (
-        <QueryFallback queries={[rollCallQuery]} />
+        <QueryFallback queries={[rollCallQuery]} skeleton={RECORD_SKELETON} />
       )}
     </Screen>
   );

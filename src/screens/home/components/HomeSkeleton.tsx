@@ -19,7 +19,7 @@ export function HomeSkeleton(): ReactElement {
       <SkeletonBlock height={208} borderRadius={RADII.statusCard} />
       <SkeletonBlock height={SIZES.button} borderRadius={RADII.button} />
       <SkeletonBlock height={90} borderRadius={RADII.card} />
-      <SkeletonRows rowCount={2} />
+      <SkeletonRows rowCount={2} hasHeader />
     </Skeleton>
   );
 }

@@ -8,13 +8,11 @@ import { IconTile, type TonedIcon } from '../../../components/IconTile';
 import { DRIVER_REQUEST_TYPE_ICONS } from '../../../components/requests/driverRequestIcons';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { preventHyphenBreaks } from '../../../domain/text';
 import { showTab } from '../../../navigation/navigationRef';
 import { SPACING } from '../../../theme/metrics';
 
 const MIN_SHORTCUT_WIDTH = 90;
-
-/** A hyphen and a word joiner. Figtree has no glyph for U+2011. */
-const NON_BREAKING_HYPHEN = '-\u2060';
 
 interface ShortcutProps extends TonedIcon {
   label: string;
@@ -35,7 +33,7 @@ function Shortcut({
     >
       <IconTile {...tileProps} />
       <Text variant="secondaryStrong" align="center">
-        {label.replaceAll('-', NON_BREAKING_HYPHEN)}
+        {preventHyphenBreaks(label)}
       </Text>
     </Touchable>
   );
@@ -60,7 +58,9 @@ export function ShortcutsCard({ isOnDuty }: Props): ReactElement {
       )}
       <Shortcut
         {...DRIVER_REQUEST_TYPE_ICONS.out_of_hours}
-        label={t('home.requestOutOfHours')}
+        label={t(
+          isOnDuty ? 'home.requestOutOfHours' : 'requests.newOutOfHours',
+        )}
         onPress={() => navigation.navigate('OutOfHoursRequest')}
       />
       <Shortcut

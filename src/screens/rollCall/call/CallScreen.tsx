@@ -1,15 +1,18 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useRollCallQuery } from '../../../api/rollCalls';
 import { QueryFallback } from '../../../components/QueryFallback';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { useDevice } from '../../../device/DeviceContext';
 import type { RollCall } from '../../../domain/models';
 import { getRollCallOutcome } from '../../../domain/rollCalls';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import type { MainScreenProps } from '../../../navigation/routes';
+import { RADII, SPACING } from '../../../theme/metrics';
 import { AppearanceContext } from '../../../theme/ThemeContext';
 import { ResultView } from '../result/ResultView';
 import { InSessionView } from './InSessionView';
@@ -44,6 +47,18 @@ function ActiveCall({ rollCall }: { rollCall: RollCall }): ReactElement {
   );
 }
 
+function CallSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <View style={styles.skeleton}>
+        <SkeletonBlock width={130} height={130} borderRadius={RADII.pill} />
+        <SkeletonBlock width="60%" height={24} />
+        <SkeletonBlock width="45%" height={16} />
+      </View>
+    </Skeleton>
+  );
+}
+
 export function CallScreen({ route }: MainScreenProps<'Call'>): ReactElement {
   const { t } = useTranslation();
   const rollCallQuery = useRollCallQuery(route.params.rollCallId);
@@ -53,7 +68,7 @@ export function CallScreen({ route }: MainScreenProps<'Call'>): ReactElement {
     return (
       <Screen>
         <ScreenHeader title={t('tabs.RollCall')} action="close" />
-        <QueryFallback queries={[rollCallQuery]} />
+        <QueryFallback queries={[rollCallQuery]} skeleton={<CallSkeleton />} />
       </Screen>
     );
   }
@@ -65,3 +80,12 @@ export function CallScreen({ route }: MainScreenProps<'Call'>): ReactElement {
   }
   return <ResultView rollCall={rollCall} outcome={outcome} />;
 }
+
+const styles = StyleSheet.create({
+  skeleton: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+  },
+});

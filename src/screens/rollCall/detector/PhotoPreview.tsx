@@ -51,7 +51,7 @@ export function PhotoPreview({ photo, onRetake, onUse }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  preview: { flexGrow: 1, minHeight: 160 },
+  preview: { flexGrow: 1, minHeight: 104 },
   photo: { flex: 1, borderRadius: RADII.card },
   badge: {
     position: 'absolute',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ListCard } from '../../../components/ListCard';
 import { Notice } from '../../../components/Notice';
@@ -20,6 +20,8 @@ import { OdometerInput } from './OdometerInput';
 import { TimeField } from './TimeField';
 import { useFormField } from './useFormField';
 
+const MIN_SINGLE_LINE_WIDTH = 370;
+
 interface DistancePanelProps {
   startOdometerKm: number;
   endOdometerKm: number | undefined;
@@ -32,6 +34,9 @@ function DistancePanel({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDistance } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  // Wrapping by content would move the fields below while the driver types.
+  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   const hasDistance =
     endOdometerKm !== undefined && endOdometerKm >= startOdometerKm;
   const distanceText = hasDistance
@@ -42,7 +47,11 @@ function DistancePanel({
     <Row
       isSpread
       isWrapping
-      style={[styles.panel, { backgroundColor: colors.accentSurface }]}
+      style={[
+        styles.panel,
+        isStacked && styles.stackedPanel,
+        { backgroundColor: colors.accentSurface },
+      ]}
     >
       <Text variant="secondary" color="accent">
         {t('form.startedAt', { odometer: formatDistance(startOdometerKm) })}
@@ -104,7 +113,13 @@ export function ReturnFields({
 
 const styles = StyleSheet.create({
   odometer: { paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  stackedPanel: {
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    alignItems: 'flex-start',
+  },
   panel: {
+    alignItems: 'baseline',
     marginTop: SPACING.xs,
     padding: SPACING.md,
     borderRadius: RADII.input,
