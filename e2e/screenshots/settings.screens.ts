@@ -17,6 +17,7 @@ test('Settings', async ({ app, phone, page, captureScreen }) => {
   await app.pressButton(settings.signOut.label);
   await captureScreen('settings-3-sign-out');
   await app.pressDialogButton(common.cancel);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await captureScreen('settings-4-notifications-denied');
 
   await app.pressButton(settings.leaveCompany.label);
