@@ -24,7 +24,7 @@ export function DetailRow({
         {label}
       </Text>
       {typeof children === 'string' ? (
-        <Text variant="bodyStrong" color={valueColor}>
+        <Text variant="bodyStrong" color={valueColor} isTabular>
           {children}
         </Text>
       ) : (

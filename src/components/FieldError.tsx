@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { SPACING } from '../theme/metrics';
-import { Icon } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 import { useScrollContent } from './ScrollContentContext';
 import { Text } from './Text';
 
@@ -23,7 +23,7 @@ export function FieldError({ message }: Props): ReactElement | null {
   if (!message) return null;
   return (
     <View ref={viewRef} accessible role="alert" style={styles.error}>
-      <Icon name="alert-circle" size={19} color="danger" />
+      <LeadingIcon name="alert-circle" color="danger" />
       <Text variant="secondaryStrong" color="danger">
         {message}
       </Text>

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useFontScale } from '../hooks/useFontScale';
 import { RADII, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
-import { Icon } from './Icon';
 import type { TonedIcon } from './IconTile';
+import { LeadingIcon } from './LeadingIcon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
@@ -23,6 +24,8 @@ export function Notice({
   action,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  // The action's touch target supplies the bottom padding, until large text fills it.
+  const hasPaddedAction = useFontScale() < 1.5 && action !== undefined;
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert || tone === 'warning' ? message : null);
 
@@ -31,8 +34,8 @@ export function Notice({
       role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }]}
     >
-      <Icon name={icon} size={20} color={tone} />
-      <View style={[styles.body, action && styles.bodyWithAction]}>
+      <LeadingIcon name={icon} color={tone} />
+      <View style={[styles.body, hasPaddedAction && styles.bodyWithAction]}>
         {title !== undefined && (
           <Text variant="captionStrong" color={tone}>
             {title}

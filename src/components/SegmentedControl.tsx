@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDevice } from '../device/DeviceContext';
+import { useFontScale } from '../hooks/useFontScale';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { Text } from './Text';
@@ -29,7 +30,7 @@ export function SegmentedControl<Value>({
   isStretched = false,
 }: Props<Value>): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { haptics } = useDevice();
 
   function handleSelect(option: Option<Value>): void {

@@ -8,12 +8,14 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { RADII, SIZES, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { ListCard } from './ListCard';
 import { Row } from './Row';
 
 const PULSE_DURATION_MS = 800;
+const ROW_HEIGHT = 65;
 
 /** Pulses its placeholder blocks and announces them as one loading indicator. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
@@ -67,19 +69,20 @@ export function SkeletonRows({
   rowCount,
   hasHeader = false,
 }: SkeletonRowsProps): ReactElement {
+  const fontScale = useFontScale();
   return (
     <ListCard>
       {hasHeader && (
         <Row style={styles.header}>
-          <SkeletonBlock width={80} height={14} />
+          <SkeletonBlock width={80} height={14 * fontScale} />
         </Row>
       )}
       {Array.from({ length: rowCount }, (_, index) => (
-        <Row key={index} gap="md" style={styles.row}>
+        <Row key={index} gap="md" style={{ height: ROW_HEIGHT * fontScale }}>
           <SkeletonBlock width={SIZES.iconTile} height={SIZES.iconTile} />
           <View style={styles.lines}>
-            <SkeletonBlock width="40%" height={14} />
-            <SkeletonBlock width="70%" height={14} />
+            <SkeletonBlock width="40%" height={14 * fontScale} />
+            <SkeletonBlock width="70%" height={14 * fontScale} />
           </View>
         </Row>
       ))}
@@ -96,6 +99,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   header: { height: SIZES.touchTarget },
-  row: { height: 65 },
   lines: { flex: 1, gap: SPACING.sm },
 });

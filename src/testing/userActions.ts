@@ -54,7 +54,7 @@ const IN_MODAL = { includeHiddenElements: true };
 
 export async function searchVehicles(text: string): Promise<void> {
   await userEvent.paste(
-    screen.getByLabelText('Search by plate number', IN_MODAL),
+    screen.getByLabelText('Search by plate', IN_MODAL),
     text,
   );
   await flushUpdates();

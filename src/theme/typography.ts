@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 /** The limit for text that is already large, or that sits in an area that does not scroll. */
 export const REDUCED_FONT_SCALE = 1.35;
@@ -29,8 +29,13 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-const LARGE_VARIANTS: TextVariant[] = ['display', 'title', 'subtitle'];
+/** At these limits, a title stays slightly larger than body text at MAX_FONT_SCALE. */
+const TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: REDUCED_FONT_SCALE,
+  title: REDUCED_FONT_SCALE,
+  subtitle: 1.55,
+};
 
 export function getMaxFontScale(variant: TextVariant): number {
-  return LARGE_VARIANTS.includes(variant) ? REDUCED_FONT_SCALE : MAX_FONT_SCALE;
+  return TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
 }

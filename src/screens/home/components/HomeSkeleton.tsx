@@ -7,18 +7,20 @@ import {
   SkeletonBlock,
   SkeletonRows,
 } from '../../../components/Skeleton';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { RADII, SIZES, SPACING } from '../../../theme/metrics';
 
 export function HomeSkeleton(): ReactElement {
+  const fontScale = useFontScale();
   return (
     <Skeleton>
       <Row gap="md" style={styles.header}>
         <SkeletonBlock width={48} height={48} borderRadius={RADII.pill} />
         <SkeletonBlock width={140} height={18} />
       </Row>
-      <SkeletonBlock height={208} borderRadius={RADII.statusCard} />
+      <SkeletonBlock height={208 * fontScale} borderRadius={RADII.statusCard} />
       <SkeletonBlock height={SIZES.button} borderRadius={RADII.button} />
-      <SkeletonBlock height={90} borderRadius={RADII.card} />
+      <SkeletonBlock height={90 * fontScale} borderRadius={RADII.card} />
       <SkeletonRows rowCount={2} hasHeader />
     </Skeleton>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { IconTile, type TonedIcon } from '../../../components/IconTile';
@@ -9,6 +9,7 @@ import { DRIVER_REQUEST_TYPE_ICONS } from '../../../components/requests/driverRe
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { preventHyphenBreaks } from '../../../domain/text';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { showTab } from '../../../navigation/navigationRef';
 import { SPACING } from '../../../theme/metrics';
 
@@ -24,7 +25,7 @@ function Shortcut({
   onPress,
   ...tileProps
 }: ShortcutProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Touchable
       aria-label={label}

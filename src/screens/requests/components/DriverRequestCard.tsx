@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useWithdrawDriverRequestMutation } from '../../../api/driverRequests';
-import { Icon } from '../../../components/Icon';
+import { LeadingIcon } from '../../../components/LeadingIcon';
 import { ListCard } from '../../../components/ListCard';
 import { DriverRequestRow } from '../../../components/requests/DriverRequestRow';
 import { Row } from '../../../components/Row';
@@ -64,7 +64,7 @@ export function DriverRequestCard({ driverRequest }: Props): ReactElement {
       </Row>
       {respondedAt && (
         <View style={styles.response}>
-          <Icon name="message-text-outline" size={20} color="accent" />
+          <LeadingIcon name="message-text-outline" color="accent" />
           <View style={styles.responseText}>
             {response ? (
               <Text variant="secondaryStrong">{response}</Text>

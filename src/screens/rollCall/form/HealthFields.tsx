@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { FieldError } from '../../../components/FieldError';
 import { ListCard } from '../../../components/ListCard';
@@ -9,6 +9,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { HEALTH_QUESTIONS, type HealthQuestion } from '../../../domain/health';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { SPACING } from '../../../theme/metrics';
 import { useFormField } from './useFormField';
 
@@ -16,7 +17,7 @@ const MIN_QUESTION_WIDTH = 110;
 
 function HealthField({ question }: { question: HealthQuestion }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { value, error, onChange } = useFormField(question);
   const label = t(`health.question.${question}`);
   const options = [

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '../../../components/FieldError';
 import { Row } from '../../../components/Row';
@@ -10,6 +10,7 @@ import type { Vehicle } from '../../../domain/models';
 import { toOdometerText } from '../../../domain/prefill';
 import type { RollCallFormValues } from '../../../domain/rollCallForm';
 import { findVehicle } from '../../../domain/vehicles';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { SIZES, SPACING } from '../../../theme/metrics';
 import { OdometerInput } from './OdometerInput';
 import { useFormField } from './useFormField';
@@ -22,7 +23,7 @@ interface Props {
 
 export function StartOdometerField({ vehicles }: Props): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { value: text, error, onChange } = useFormField('odometerText');
   const vehicleId = useWatch<RollCallFormValues, 'vehicleId'>({
     name: 'vehicleId',
