@@ -24,7 +24,7 @@ export function CameraDeniedIllustration(): ReactElement {
       <Path
         d="M150 122v-8a11 11 0 0 1 22 0v8"
         fill="none"
-        stroke="#152D5E"
+        stroke="#8794A8"
         strokeWidth="5"
       />
       <Rect x="141" y="120" width="40" height="32" rx="8" fill="#FBBF24" />

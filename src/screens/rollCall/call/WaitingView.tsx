@@ -17,7 +17,6 @@ import { useConfirmation } from '../../../hooks/useConfirmation';
 import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { SPACING } from '../../../theme/metrics';
-import { REDUCED_FONT_SCALE } from '../../../theme/typography';
 import { StepHeader } from '../components/StepHeader';
 import { Stopwatch } from './Stopwatch';
 import { WaitingRings } from './WaitingRings';
@@ -63,7 +62,6 @@ export function WaitingView({ rollCall }: Props): ReactElement {
             role="heading"
             variant={isCompactHeight ? 'subtitle' : 'title'}
             align="center"
-            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
           >
             {t('call.waitingTitle')}
           </Text>
